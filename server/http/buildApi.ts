@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { addAccountRoutes } from '../routes/accountRouteList';
+import { addBrowseRoutes } from '../routes/browseRouteList';
+import { addDealRoutes } from '../routes/dealRouteList';
+import { addHealthRoutes } from '../routes/healthRoutes';
+import { addOrderRoutes } from '../routes/orderRouteList';
+import { notFound } from '../utils/Refusal';
+import type { Services } from '../wiring/wireServices';
+import type { Api } from './Api';
+import { requireBearerTokens } from './bearerAuth';
+import { honourIdempotencyKeys } from './creating';
+import { JSON_BODY_BYTES, replyWithError } from './errorReplies';
+import { describeRoutes } from './openApi';
+import { addSecurityHeaders } from './securityHeaders';
+import { checkWithZod } from './validation';
+import { serveWebApp } from './webApp';
+
+/** Many clients name JSON on a request that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body === '' ? done(null, undefined) : parse(request, body, done)
+  );
+}
+
+export async function buildApi(services: Services): Promise<Api> {
+  const { settings, logger } = services;
+  const api = Fastify({
+    loggerInstance: logger as FastifyBaseLogger,
+    // A child logger for each request costs more than a browse page does; a log line names its request itself.
+    childLoggerFactory: (parent) => parent,
+    disableRequestLogging: true,
+    genReqId: () => randomUUID(),
+    bodyLimit: JSON_BODY_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(checkWithZod);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(replyWithError);
+  api.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+  acceptEmptyJson(api);
+  addSecurityHeaders(api, settings);
+  requireBearerTokens(api, services.sessions);
+  honourIdempotencyKeys(api);
+  await describeRoutes(api);
+
+  addHealthRoutes(api, services);
+  await addAccountRoutes(api, services);
+  await addBrowseRoutes(api, services);
+  await addDealRoutes(api, services);
+  await addOrderRoutes(api, services);
+  await serveWebApp(api);
+  return api;
+}

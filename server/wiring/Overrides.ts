@@ -1,0 +1,6 @@
+import type { Clock } from '../utils/Clock';
+
+/** Stand-ins for the outside world, given by tests and the demo. `serve` gives none. */
+export interface Overrides {
+  clock?: Clock;
+}
