@@ -10,7 +10,7 @@ const INSTALLED = [
 
 /** The path of CHROME_PATH, the system's Chrome or Chromium, or Playwright's own; undefined if there is none. */
 exports.findBrowser = () => {
-  const onPath = (process.env.PATH ?? '').split(path.delimiter).flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
+  const onPath = (process.env.PATH ?? '').split(path.delimiter).flatMap(folder => NAMES.map(name => path.join(folder, name)));
   const playwrights = require('@playwright/test').chromium.executablePath();
-  return [process.env.CHROME_PATH, ...onPath, ...INSTALLED, playwrights].find((file) => file && existsSync(file));
+  return [process.env.CHROME_PATH, ...onPath, ...INSTALLED, playwrights].find(file => file && existsSync(file));
 };

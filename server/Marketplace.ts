@@ -32,8 +32,8 @@ export class Marketplace {
       overrides,
       clock: overrides.clock ?? systemClock,
       background: this.background,
-      onStart: (hook) => this.startHooks.push(hook),
-      onStop: (hook) => this.stopHooks.unshift(hook),
+      onStart: hook => this.startHooks.push(hook),
+      onStop: hook => this.stopHooks.unshift(hook),
     });
   }
 

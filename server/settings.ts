@@ -29,19 +29,28 @@ const isSubnet = (text: string): boolean => isIP(text.trim().replace(/\/\d{1,3}$
 
 const trustProxy = z
   .string()
-  .transform((text) => (text === 'true' ? '1' : text === 'false' ? '0' : text))
-  .refine((text) => /^\d$/.test(text) || text.split(',').every(isSubnet), 'must be the number of proxies in front, or a list of their addresses')
-  .transform((text) => (/^\d$/.test(text) ? Number(text) || (false as const) : text.split(',').map((subnet) => subnet.trim())));
+  .transform(text => (text === 'true' ? '1' : text === 'false' ? '0' : text))
+  .refine(
+    text => /^\d$/.test(text) || text.split(',').every(isSubnet),
+    'must be the number of proxies in front, or a list of their addresses'
+  )
+  .transform(text => (/^\d$/.test(text) ? Number(text) || (false as const) : text.split(',').map(subnet => subnet.trim())));
 
 const variables = z.object({
-  PORT: z.coerce.number('must be a number').refine((port) => Number.isInteger(port) && port > 0 && port < 65_536, 'must be from 1 to 65535').default(3000),
+  PORT: z.coerce
+    .number('must be a number')
+    .refine(port => Number.isInteger(port) && port > 0 && port < 65_536, 'must be from 1 to 65535')
+    .default(3000),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a host name').default('127.0.0.1'),
   PUBLIC_URL: urlOf(/^https?$/, 'https://shoes.example.org')
-    .pipe(z.string().refine((url) => new URL(url).href === `${new URL(url).origin}/`, 'must have no path, query or user name'))
-    .transform((url) => new URL(url).origin)
+    .pipe(z.string().refine(url => new URL(url).href === `${new URL(url).origin}/`, 'must have no path, query or user name'))
+    .transform(url => new URL(url).origin)
     .optional(),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/outgrown').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/outgrown')
+    .optional(),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
   CARRIER_WEBHOOK_SECRET: z.string().optional(),
@@ -55,8 +64,8 @@ export const SETTING_NAMES = Object.keys(variables.shape);
 
 /** A variable that is set but blank counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const parsed = variables.safeParse(Object.fromEntries(SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined])));
-  if (!parsed.success) throw new OperatorError(parsed.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`).join(' '));
+  const parsed = variables.safeParse(Object.fromEntries(SETTING_NAMES.map(name => [name, environment[name]?.trim() || undefined])));
+  if (!parsed.success) throw new OperatorError(parsed.error.issues.map(issue => `${String(issue.path[0])} ${issue.message}.`).join(' '));
   const values = parsed.data;
   const dataDir = path.resolve(values.DATA_DIR);
   return {

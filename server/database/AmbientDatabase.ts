@@ -69,7 +69,7 @@ export class AmbientDatabase implements Database {
 
   private async transact<T>(work: () => Promise<T>): Promise<T> {
     const scope: Scope = { sql: undefined, effects: [] };
-    const result = await this.engine.transact(async (transaction) => {
+    const result = await this.engine.transact(async transaction => {
       scope.sql = transaction;
       try {
         // Awaited inside the scope, since a Drizzle query runs only when it is awaited.
@@ -78,7 +78,7 @@ export class AmbientDatabase implements Database {
         scope.sql = undefined;
       }
     });
-    scope.effects.forEach((effect) => this.runEffect(effect));
+    scope.effects.forEach(effect => this.runEffect(effect));
     return result;
   }
 

@@ -2,8 +2,12 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
 /** Only `rows` is common to both engines. To learn what a statement changed, use RETURNING. */
+interface Rows<T> {
+  rows: T[];
+}
+
 interface RowsOnly extends PgQueryResultHKT {
-  type: { rows: this['row'][] };
+  type: Rows<this['row']>;
 }
 
 export type Sql = PgDatabase<RowsOnly>;

@@ -12,15 +12,17 @@ function causes(error: unknown): Failure[] {
 }
 
 /** The name of the constraint or unique index that `error` broke. The transaction is lost by then: throw, do not carry on. */
-export const brokenConstraint = (error: unknown): string | undefined => causes(error).find((cause) => cause.constraint)?.constraint;
+export const brokenConstraint = (error: unknown): string | undefined => causes(error).find(cause => cause.constraint)?.constraint;
 
-export const isDeadlock = (error: unknown): boolean => causes(error).some((cause) => cause.code === '40P01');
+export const isDeadlock = (error: unknown): boolean => causes(error).some(cause => cause.code === '40P01');
 
 // SQLSTATE classes: connection, read-only standby, resources (a full disk), lock wait, shutdown or time-out, and I/O.
-const OUTAGE_CODE = /^(08...|25006|25P03|53...|55P03|57...|58...|E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT))$/;
+const OUTAGE_CODE =
+  /^(08...|25006|25P03|53...|55P03|57...|58...|E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT))$/;
 // pg and libvips give these no code.
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying|Query read timeout|Client has encountered a conn)|No space left on device/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Query read timeout|Client has encountered a conn)|No space left on device/;
 
 /** True when the database is away or a disk is full, so that the same request may succeed later. */
 export const isOutage = (error: unknown): boolean =>
-  causes(error).some((cause) => OUTAGE_CODE.test(cause.code ?? '') || (!cause.cause && OUTAGE_MESSAGE.test(cause.message ?? '')));
+  causes(error).some(cause => OUTAGE_CODE.test(cause.code ?? '') || (!cause.cause && OUTAGE_MESSAGE.test(cause.message ?? '')));

@@ -38,9 +38,9 @@ export async function openPostgresEngine(connectionString: string, logger: Logge
     connectionTimeoutMillis: 5_000,
     query_timeout: 30_000,
   });
-  pool.on('error', (err) => logger.warn({ err }, 'lost an idle database connection'));
+  pool.on('error', err => logger.warn({ err }, 'lost an idle database connection'));
   // A connection that is in use reports its loss through its next query; unheard, the event would end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', client => client.on('error', () => undefined));
 
   return {
     sql: drizzle(pool) as unknown as Sql,

@@ -28,15 +28,16 @@ function acceptEmptyJson(api: Api): void {
 
 export async function buildApi(services: Services): Promise<Api> {
   const { settings, logger } = services;
+  const { trustProxy } = settings;
   const api = Fastify({
     loggerInstance: logger as FastifyBaseLogger,
     // A child logger for each request costs more than a browse page does; a log line names its request itself.
-    childLoggerFactory: (parent) => parent,
+    childLoggerFactory: parent => parent,
     disableRequestLogging: true,
     genReqId: () => randomUUID(),
     bodyLimit: JSON_BODY_BYTES,
     requestTimeout: 120_000,
-    trustProxy: settings.trustProxy,
+    trustProxy: typeof trustProxy === 'number' ? (_address: string, hop: number) => hop < trustProxy : trustProxy,
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
 

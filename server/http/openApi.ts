@@ -12,7 +12,7 @@ export async function describeRoutes(api: Api): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],
     },
-    transform: (input) => {
+    transform: input => {
       const { schema, url } = jsonSchemaTransform(input);
       return { url, schema: input.route.config?.public ? { ...schema, security: [] } : schema };
     },

@@ -16,11 +16,14 @@ function unstorableField(value: unknown): string | undefined {
 }
 
 /** Used where a schema has no words of its own, since zod's are written for programmers. */
-const plainWords: z.core.$ZodErrorMap = (issue) => {
+const plainWords: z.core.$ZodErrorMap = issue => {
   const name = String(issue.path?.[0] ?? 'request').replaceAll('_', ' ');
   if (issue.input === undefined || issue.input === null) return `The ${name} is missing.`;
   if (issue.code !== 'too_big' && issue.code !== 'too_small') return `The ${name} is not valid.`;
-  const bound = issue.code === 'too_big' ? `${issue.inclusive ? 'at most' : 'under'} ${issue.maximum}` : `${issue.inclusive ? 'at least' : 'over'} ${issue.minimum}`;
+  const bound =
+    issue.code === 'too_big'
+      ? `${issue.inclusive ? 'at most' : 'under'} ${issue.maximum}`
+      : `${issue.inclusive ? 'at least' : 'over'} ${issue.minimum}`;
   return `The ${name} must be ${bound}${issue.origin === 'string' ? ' characters' : issue.origin === 'array' ? ' items' : ''}.`;
 };
 

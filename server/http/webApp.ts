@@ -26,7 +26,14 @@ export const sendPage = (reply: FastifyReply, html: string): FastifyReply =>
 
 export async function serveWebApp(api: Api): Promise<void> {
   const options = { config: { public: true }, schema: { hide: true } };
-  await api.register(fastifyStatic, { root: WEB_APP_FOLDER, serve: false, preCompressed: true, index: false, dotfiles: 'ignore', logLevel: 'error' });
+  await api.register(fastifyStatic, {
+    root: WEB_APP_FOLDER,
+    serve: false,
+    preCompressed: true,
+    index: false,
+    dotfiles: 'ignore',
+    logLevel: 'error',
+  });
   for (const url of ['/', '/support', '/support/*', '/app', '/app/*']) {
     api.get(url, options, async (_request, reply) => sendPage(reply, await readWebPage()));
   }

@@ -14,7 +14,10 @@ function describeError(error: unknown): object {
     message: text.replace(EMAIL, '[address]'),
     code,
     constraint,
-    stack: stack.replace(message, '').match(/^ +at .*/gm)?.join('\n'),
+    stack: stack
+      .replace(message, '')
+      .match(/^ +at .*/gm)
+      ?.join('\n'),
     cause: cause === undefined ? undefined : describeError(cause),
   };
 }
@@ -25,7 +28,7 @@ export function createLogger(level: string, destination: DestinationStream = pro
     {
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
-      formatters: { level: (label) => ({ level: label }) },
+      formatters: { level: label => ({ level: label }) },
       serializers: { err: describeError, req: () => undefined, res: () => undefined },
     },
     destination

@@ -1,4 +1,5 @@
-import type { AccountServices } from './accounts';import type { BrowseServices } from './browse';
+import type { AccountServices } from './accounts';
+import type { BrowseServices } from './browse';
 import type { Core } from './Core';
 
 export type DealServices = object;

@@ -1,4 +1,7 @@
-import type { AccountServices } from './accounts';import type { BrowseServices } from './browse';import type { DealServices } from './deals';import type { OrderServices } from './orders';
+import type { AccountServices } from './accounts';
+import type { BrowseServices } from './browse';
+import type { DealServices } from './deals';
+import type { OrderServices } from './orders';
 import type { Core } from './Core';
 
 export type DeletionServices = object;

@@ -1,4 +1,6 @@
-import type { AccountServices } from './accounts';import type { BrowseServices } from './browse';import type { DealServices } from './deals';
+import type { AccountServices } from './accounts';
+import type { BrowseServices } from './browse';
+import type { DealServices } from './deals';
 import type { Core } from './Core';
 
 export type OrderServices = object;

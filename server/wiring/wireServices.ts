@@ -1,4 +1,5 @@
-import { type AccountServices, wireAccounts } from './accounts';import { type BrowseServices, wireBrowse } from './browse';
+import { type AccountServices, wireAccounts } from './accounts';
+import { type BrowseServices, wireBrowse } from './browse';
 import type { Core } from './Core';
 import { type DealServices, wireDeals } from './deals';
 import { type DeletionServices, wireDeletion } from './deletion';

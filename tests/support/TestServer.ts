@@ -29,7 +29,7 @@ export class TestServer {
   database!: Database;
   marketplace!: Marketplace;
   private readonly cleanUps: (() => Promise<unknown>)[] = [];
-  private readonly logger = createLogger('info', { write: (line) => this.record(line) });
+  private readonly logger = createLogger('info', { write: line => this.record(line) });
 
   constructor(private readonly options: TestServerOptions = {}) {}
 

@@ -22,10 +22,16 @@ export interface Reachable {
   call: Call;
 }
 
-const isRaw = (body: unknown) => typeof body === 'string' || body instanceof FormData || body instanceof URLSearchParams || ArrayBuffer.isView(body);
+const isRaw = (body: unknown) =>
+  typeof body === 'string' || body instanceof FormData || body instanceof URLSearchParams || ArrayBuffer.isView(body);
 
 /** One request over real HTTP. Redirects are not followed. */
-export async function callApi(url: string, method: string, path: string, { token, body, headers, signal }: CallOptions = {}): Promise<Answer> {
+export async function callApi(
+  url: string,
+  method: string,
+  path: string,
+  { token, body, headers, signal }: CallOptions = {}
+): Promise<Answer> {
   const asJson = body !== undefined && !isRaw(body);
   const response = await fetch(url + path, {
     method,
@@ -36,7 +42,8 @@ export async function callApi(url: string, method: string, path: string, { token
   });
   const type = response.headers.get('content-type') ?? 'text/plain';
   const bytes = Buffer.from(await response.arrayBuffer());
-  const parsed = bytes.length === 0 ? undefined : type.includes('json') ? JSON.parse(String(bytes)) : type.startsWith('text/') ? String(bytes) : bytes;
+  const parsed =
+    bytes.length === 0 ? undefined : type.includes('json') ? JSON.parse(String(bytes)) : type.startsWith('text/') ? String(bytes) : bytes;
   return { status: response.status, body: parsed, headers: response.headers };
 }
 

@@ -26,8 +26,8 @@ const commands = {
 
 process.on('message', ({ id, command, argument }: { id: number; command: keyof typeof commands; argument: never }) => {
   commands[command](argument).then(
-    (result) => process.send?.({ id, result }),
-    (error) => process.send?.({ id, error: String(error?.stack ?? error) })
+    result => process.send?.({ id, result }),
+    error => process.send?.({ id, error: String(error?.stack ?? error) })
   );
 });
 process.on('disconnect', () => server.stop().finally(() => process.exit()));

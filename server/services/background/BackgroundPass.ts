@@ -36,7 +36,7 @@ export class BackgroundPass {
   start(): void {
     const { signal } = this.stopping;
     setMaxListeners(this.jobs.length + 1, signal);
-    this.loops = this.jobs.map(async (job) => {
+    this.loops = this.jobs.map(async job => {
       while (!signal.aborted) {
         await this.attempt(job);
         await sleep(job.everySeconds * 1000, undefined, { signal }).catch(() => undefined);
