@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { addAccountRoutes } from '../routes/accountRouteList';
 import { addBrowseRoutes } from '../routes/browseRouteList';
@@ -33,7 +33,7 @@ export async function buildApi(services: Services): Promise<Api> {
     loggerInstance: logger as FastifyBaseLogger,
     // A child logger for each request costs more than a browse page does; a log line names its request itself.
     childLoggerFactory: parent => parent,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: JSON_BODY_BYTES,
     requestTimeout: 120_000,
