@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInset, useLayout } from '../contexts/layout';
+import { useOnline } from '../contexts/online';
+import type { Paged } from '../utils/loadable';
+import { size, space } from '../utils/theme';
+import { Banner } from './Banner';
+import { Loading } from './Loading';
+import { NotLoaded } from './QueryView';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  query: Paged<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** Edge to edge with no gaps, for a grid that spaces its own cells. */
+  bare?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const Gap = (): ReactElement => <View style={styles.gap} />;
+const idOf = (item: object, index: number): string => String('id' in item ? item.id : index);
+// Left on, FlashList scrolls to keep the old first row in place, which hides what has just arrived.
+const NEWEST_IN_VIEW = { disabled: true };
+
+/** A list with its loading, error and empty states, pull to refresh, and more pages as the end comes near. */
+export function PagedList<Item extends object>({ query, renderItem, empty, bare, ...list }: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useLayout();
+  const online = useOnline();
+  const paddingBottom = useBottomInset() + space.md;
+  const [pulled, setPulled] = useState(false);
+  const readable = { paddingTop: space.md, paddingHorizontal: space.md + Math.max(0, (width - size.readable) / 2) };
+
+  const refresh = (): void => {
+    setPulled(true);
+    void query.refetch().finally(() => setPulled(false));
+  };
+  const retryMore = [{ label: t('retry'), onPress: query.loadMore }];
+  const failure = query.moreFailed ? (
+    <Banner tone="error" message={t('errors.moreFailed')} actions={retryMore} style={styles.more} />
+  ) : null;
+
+  return (
+    <FlashList
+      data={query.data}
+      renderItem={({ item }) => renderItem(item)}
+      keyExtractor={idOf}
+      ItemSeparatorComponent={bare ? undefined : Gap}
+      ListEmptyComponent={query.data ? empty : <NotLoaded query={query} />}
+      ListFooterComponent={query.loadingMore ? <Loading /> : failure}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={pulled && online}
+      onRefresh={refresh}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NEWEST_IN_VIEW}
+      {...list}
+      contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, !bare && readable, list.contentContainerStyle])}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gap: { height: space.sm + space.xs }, more: { marginTop: space.md } });

@@ -1,0 +1,115 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../contexts/layout';
+import { makeStyles } from '../contexts/theme';
+import { space } from '../utils/theme';
+import { carryToastOver } from '../utils/toast';
+import { AboveKeyboard } from './AboveKeyboard';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself; it then has no padding either. */
+  scroll?: boolean;
+  /** Keeps the full height, for content that grows and shrinks as one types. */
+  tall?: boolean;
+  /** Slides in from the left, at full height. */
+  side?: boolean;
+}
+
+/**
+ * A bottom sheet on a phone and a dialog on a wide screen. Its content mounts only while it is open.
+ * iOS cannot show two side by side: to open a sheet from a sheet, put it among the first one's children.
+ */
+export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null {
+  if (!props.visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <Panel {...props} />
+      <ToastHost />
+    </Modal>
+  );
+}
+
+function Panel({ title, onClose, footer, scroll = true, tall, side, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dialog = useLayout().wide && !side;
+  const [distance] = useState(() => new Animated.Value(side ? -120 : 64));
+
+  useEffect(() => {
+    Animated.timing(distance, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
+    return carryToastOver;
+  }, [distance]);
+
+  const shape = side ? [styles.side, { paddingTop: insets.top }] : [dialog ? styles.dialog : styles.bottom, tall && styles.tall];
+  const motion = { transform: [side ? { translateX: distance } : { translateY: distance }] };
+
+  return (
+    <View style={styles.scrim}>
+      <AboveKeyboard>
+        <View style={[styles.stage, dialog && styles.centred, !side && { paddingTop: insets.top + space.lg }]}>
+          <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <Animated.View
+            accessibilityViewIsModal
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, shape, !dialog && { paddingBottom: insets.bottom }, motion]}
+          >
+            <View style={styles.top}>
+              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.body}>{children}</View>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </View>
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.lg },
+  panel: { flexShrink: 1, backgroundColor: colors.card, ...shadow.high },
+  bottom: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  dialog: { width: size.dialog, borderRadius: radius.lg },
+  side: { flex: 1, width: '88%', maxWidth: 380 },
+  tall: { height: 760 },
+  top: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingLeft: space.md, paddingRight: space.sm },
+  title: { flex: 1, paddingVertical: space.sm },
+  body: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));

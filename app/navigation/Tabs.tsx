@@ -1,0 +1,39 @@
+import { createBottomTabNavigator, type BottomTabBarProps, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../components/Header';
+import { AboveTabBar } from '../contexts/layout';
+import { HomeScreen } from '../screens/HomeScreen';
+import { lazyScreen } from './lazyScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const Search = lazyScreen(() => import('../screens/SearchScreen'), 'SearchScreen');
+const Sell = lazyScreen(() => import('../screens/SellScreen'), 'SellScreen');
+const Offers = lazyScreen(() => import('../screens/OffersScreen'), 'OffersScreen');
+const Profile = lazyScreen(() => import('../screens/ProfileScreen'), 'ProfileScreen');
+
+const OWN_HEADER = { headerShown: false };
+
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+const header = ({ options }: BottomTabHeaderProps): ReactElement => (
+  <Header title={options.title ?? ''} right={options.headerRight?.({ canGoBack: false })} />
+);
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <AboveTabBar value>
+      <Tab.Navigator tabBar={tabBar} screenOptions={({ route }) => ({ title: t(`screens.${route.name}`), header })}>
+        <Tab.Screen name="Home" component={HomeScreen} options={OWN_HEADER} />
+        <Tab.Screen name="Search" component={Search} options={OWN_HEADER} />
+        <Tab.Screen name="Sell" component={Sell} />
+        <Tab.Screen name="Offers" component={Offers} />
+        <Tab.Screen name="Profile" component={Profile} />
+      </Tab.Navigator>
+    </AboveTabBar>
+  );
+}

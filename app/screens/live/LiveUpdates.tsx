@@ -1,0 +1,4 @@
+/** Mounted once, inside the signed-in navigator. */
+export function LiveUpdates(): null {
+  return null;
+}
