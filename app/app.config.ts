@@ -1,15 +1,21 @@
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { darkTheme, lightTheme } from './utils/theme';
 
 const appId = process.env.APP_ID ?? 'app.outgrown';
 const server = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
 // A phone hands a web link to an app only for an https host that vouches for it under /.well-known.
 const linkHost = server.protocol === 'https:' ? server.hostname : undefined;
 
+const blue = lightTheme.colors.header;
+
 const config: ExpoConfig = {
   name: 'Outgrown',
   slug: 'outgrown',
   scheme: 'outgrown',
   version: '0.1.0',
+  icon: './assets/icon.png',
+  primaryColor: blue,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
@@ -18,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', monochromeImage: './assets/icon-one-colour.png', backgroundColor: blue },
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkHost
@@ -31,8 +38,10 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
-  web: { bundler: 'metro', output: 'single', lang: 'en' },
+  web: { bundler: 'metro', output: 'single', lang: 'en', themeColor: blue, favicon: './assets/favicon.png' },
   plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 140, backgroundColor: blue, dark: { backgroundColor: darkTheme.colors.page } }],
+    ['expo-notifications', { icon: './assets/notification.png', color: blue }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -1,0 +1,1 @@
+export const filePart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();

@@ -1,0 +1,31 @@
+export type PhotoSource = 'camera' | 'library';
+export type PhotoPurpose = 'listing' | 'claim' | 'avatar';
+
+/** One photo of a form, on its way to the server or already there. */
+export interface PhotoDraft {
+  key: string;
+  /** Set once the server has it. */
+  id?: string;
+  /** The copy on this device, if it was picked here. */
+  uri?: string;
+  progress?: number;
+  failure?: string;
+}
+
+export interface PhotoUploads {
+  photos: PhotoDraft[];
+  max: number;
+  /** The stored photos, in order. */
+  ids: string[];
+  uploading: boolean;
+  /** Why the form must not be sent yet: a photo is still on its way, or has failed. */
+  unfinished: string | undefined;
+  denied: PhotoSource | undefined;
+  /** Why some of the last pick was left out. */
+  notice: string | undefined;
+  add: (source: PhotoSource) => void;
+  retry: () => void;
+  remove: (key: string) => void;
+  moveFirst: (key: string) => void;
+  reset: (ids?: string[]) => void;
+}
