@@ -24,7 +24,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', monochromeImage: './assets/icon-one-colour.png', backgroundColor: blue },
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-one-colour.png',
+      backgroundColor: blue,
+    },
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkHost
@@ -40,7 +44,10 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', lang: 'en', themeColor: blue, favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 140, backgroundColor: blue, dark: { backgroundColor: darkTheme.colors.page } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 140, backgroundColor: blue, dark: { backgroundColor: darkTheme.colors.page } },
+    ],
     ['expo-notifications', { icon: './assets/notification.png', color: blue }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 const BLUE = '#1565C0';
 const ORANGE = '#FF9800';
 
-const ticks = Array.from({ length: 9 }, (_, index) => `M${100 + index * 39} 364v${index % 2 ? 18 : 30}`).join('');
+const ticks = Array.from({ length: 9 }, (_, index) => `M${100 + index * 39} 358v${index % 2 ? 24 : 36}`).join('');
 
 /** The mark, in a 512 box. The details are cut out of it, so it suits any ground and Android's one-colour icons. */
 const mark = ruler => `
@@ -13,8 +13,8 @@ const mark = ruler => `
     <rect width="512" height="512" fill="#fff"/>
     <g fill="none" stroke="#000" stroke-width="12" stroke-linecap="round">
       <path d="M50 293H470"/>
-      <path d="M268 168l-27 27M298 194l-25 27M332 212l-21 27"/>
-      <path d="M392 232c-18 14-28 36-29 60"/>
+      <path d="M278 158l-37 37M308 183l-35 38M341 200l-30 39"/>
+      <path d="M402 222c-26 18-38 44-39 70"/>
       <path d="${ticks}" stroke-width="10"/>
     </g>
     <circle cx="146" cy="228" r="21"/>

@@ -39,8 +39,22 @@ export function PhotoField({ uploads, withCover, ...field }: PhotoFieldProps): R
       )}
       {(photos.length < max || max === 1) && (
         <View style={styles.row}>
-          <Button variant="secondary" compact icon="photo-camera" label={t('photos.take')} onPress={() => uploads.add('camera')} style={styles.source} />
-          <Button variant="secondary" compact icon="photo-library" label={t('photos.choose', { count: max })} onPress={() => uploads.add('library')} style={styles.source} />
+          <Button
+            variant="secondary"
+            compact
+            icon="photo-camera"
+            label={t('photos.take')}
+            onPress={() => uploads.add('camera')}
+            style={styles.source}
+          />
+          <Button
+            variant="secondary"
+            compact
+            icon="photo-library"
+            label={t('photos.choose', { count: max })}
+            onPress={() => uploads.add('library')}
+            style={styles.source}
+          />
         </View>
       )}
       {denied && <Banner tone="warning" message={t(`photos.denied.${denied}`)} actions={settings} />}

@@ -37,7 +37,15 @@ export function PhotoTile({ photo, number, cover, onMakeCover, onRemove }: Photo
         </View>
       )}
       {!photo.id && !photo.failure && (
-        <View accessible role="progressbar" aria-label={t('photos.uploading', { number })} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} style={styles.scrim}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('photos.uploading', { number })}
+          aria-valuenow={percent}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          style={styles.scrim}
+        >
           <ActivityIndicator aria-hidden color={colors.onScrim} />
           <View style={[styles.progress, { width: `${percent}%` }]} />
         </View>
