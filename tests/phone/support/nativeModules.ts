@@ -1,0 +1,124 @@
+// Stand-ins for the native halves only. Each library's JavaScript, and all of the app's, runs as it does on a phone.
+import { createHash, randomFillSync } from 'node:crypto';
+import { device, outside, type Permission } from './device';
+
+const mockDevice = device;
+const ask = (permission: Permission) => async () => {
+  const granted = !device.denied.has(permission);
+  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, expires: 'never' };
+};
+const mockAsk = ask;
+const unavailable = (permission: Permission) => {
+  if (device.denied.has(permission)) throw new Error(`Missing ${permission} permission`);
+};
+
+/** An iPhone's photo: large, and HEIC, which the server refuses. */
+const pick = (permission: Permission) => async () => {
+  unavailable(permission);
+  return { canceled: false, assets: [{ uri: outside.files.heic, width: 3024, height: 4032, type: 'image' }] };
+};
+
+const returnToApp = async (url: string) => outside.fillSignInPage(url, device.email);
+
+Object.assign(globalThis.expo.modules, {
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key: string) => device.keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => void device.keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => void device.keychain.delete(key),
+  },
+  ExpoWebBrowser: {
+    // iOS answers with the redirect. Android opens a tab, and the redirect comes back as a link.
+    openAuthSessionAsync: async (url: string) => ({ type: 'success', url: await returnToApp(url) }),
+    openBrowserAsync: async (url: string) => {
+      void returnToApp(url).then(redirect => device.listeners.url.forEach(listener => listener({ url: redirect })));
+      return { type: 'opened' };
+    },
+  },
+  ExponentImagePicker: {
+    requestCameraPermissionsAsync: ask('camera'),
+    requestMediaLibraryPermissionsAsync: ask('library'),
+    launchCameraAsync: pick('camera'),
+    launchImageLibraryAsync: pick('library'),
+  },
+  ExpoImageManipulator: {
+    manipulate: (uri: string) => {
+      const saveAsync = async ({ format }: { format: string }) => ({ uri: format === 'jpeg' ? outside.files.jpeg : uri });
+      return { resize: jest.fn(), release: jest.fn(), renderAsync: async () => ({ saveAsync, release: jest.fn() }) };
+    },
+  },
+});
+
+const mockCrypto = {
+  getRandomValues: randomFillSync,
+  digestStringAsync: async (_algorithm: string, text: string, { encoding }: { encoding: 'hex' | 'base64' }) =>
+    createHash('sha256').update(text).digest(encoding),
+};
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({ __esModule: true, default: mockCrypto }));
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'outgrown' } },
+}));
+
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: mockAsk('notifications'),
+  requestPermissionsAsync: mockAsk('notifications'),
+  getDevicePushTokenAsync: async () => Promise.reject(new Error('No push service on this phone')),
+  setNotificationChannelAsync: async () => null,
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: async () => 'scheduled',
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  getItem: async (key: string) => mockDevice.storage.get(key) ?? null,
+  setItem: async (key: string, value: string) => void mockDevice.storage.set(key, value),
+  removeItem: async (key: string) => void mockDevice.storage.delete(key),
+}));
+
+jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+  configure: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  getCurrentState: async () => ({ type: mockDevice.connected ? 'wifi' : 'none', isConnected: mockDevice.connected }),
+}));
+
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    getInitialURL: async () => mockDevice.launchUrl,
+    addEventListener: (_type: string, listener: (event: { url: string }) => void) => {
+      mockDevice.listeners.url.add(listener);
+      return { remove: () => mockDevice.listeners.url.delete(listener) };
+    },
+    openSettings: async () => void mockDevice.settingsOpened++,
+  },
+}));
+
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
+  __esModule: true,
+  default: {
+    addEventListener: (_type: string, handler: () => boolean) => {
+      mockDevice.listeners.back.unshift(handler);
+      return { remove: () => (mockDevice.listeners.back = mockDevice.listeners.back.filter(other => other !== handler)) };
+    },
+  },
+}));
+
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({ __esModule: true, default: require('./networking').networking }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(120),
+  };
+});
+
+require('react-native-gesture-handler/jestSetup');

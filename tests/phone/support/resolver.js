@@ -1,0 +1,5 @@
+const reactNative = require('@react-native/jest-preset/jest/resolver');
+const worklets = require('react-native-worklets/jest/resolver');
+
+module.exports = (request, options) =>
+  worklets(request, { ...options, defaultResolver: (path, inner) => reactNative(path, { ...inner, defaultResolver: options.defaultResolver }) });
