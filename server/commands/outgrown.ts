@@ -1,17 +1,41 @@
+import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../../package.json';
-import { readSettings } from '../settings';
-import { OperatorError } from '../utils/OperatorError';
-import { serve } from './serve';
+import { readSettings, SETTING_NAMES } from '../settings';
+import type { Task } from './operatorTasks';
+import { runProgram } from './runProgram';
 
-const program = new Command('outgrown').description("A marketplace where parents buy and sell children's shoes").version(version);
+// Each command loads its code when it runs, so that --help and a bad setting answer at once.
+async function perform(task: Task): Promise<void> {
+  const settings = readSettings(process.env);
+  const { runTask } = await import('./runTask');
+  process.exitCode = await runTask(settings, task, {
+    say: line => process.stdout.write(`${line}\n`),
+    progress: line => process.stderr.write(`${line}\n`),
+  });
+}
+
+const program = new Command('outgrown')
+  .description("A marketplace where parents buy and sell children's shoes")
+  .version(version)
+  .addHelpText('after', `\nSettings are environment variables, described in docs/operating.md:\n  ${SETTING_NAMES.join('\n  ')}`);
 
 program
   .command('serve')
   .description('migrate the database, then serve the API and the web app')
-  .action(() => serve(readSettings(process.env)));
+  .action(async () => {
+    const settings = readSettings(process.env);
+    await (await import('./serve')).serve(settings);
+  });
 
-program.parseAsync().catch((error: unknown) => {
-  if (!(error instanceof OperatorError)) throw error;
-  program.error(`outgrown: ${error.message}`);
-});
+program
+  .command('backup <file>')
+  .description('write all records and photos to one file')
+  .action((file: string) => perform({ name: 'backup', file: path.resolve(file) }));
+
+program
+  .command('restore <file>')
+  .description('load a backup into empty data, on either database')
+  .action((file: string) => perform({ name: 'restore', file: path.resolve(file) }));
+
+runProgram(program);

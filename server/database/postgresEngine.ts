@@ -2,10 +2,16 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, types } from 'pg';
 import type { Logger } from '../utils/logger';
+import { OperatorError } from '../utils/OperatorError';
 import type { Engine } from './AmbientDatabase';
 import type { Sql } from './Database';
 import { isOutage } from './failures';
 import { MIGRATIONS, refuseNewerSchema, storedSchemaVersion } from './schemaVersion';
+
+export interface PostgresOptions {
+  /** Lifts the time limits, for an operator's command that reads or writes everything. */
+  patient?: boolean;
+}
 
 const MIGRATION_LOCK = 0x6f757467;
 
@@ -16,7 +22,9 @@ types.setTypeParser(types.builtins.INT8, Number);
 async function migrateAlone(connectionString: string): Promise<void> {
   const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
   client.on('error', () => undefined);
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL does not lead to a database: ${error.message || error.code}.`);
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     const connection = drizzle(client);
@@ -27,7 +35,7 @@ async function migrateAlone(connectionString: string): Promise<void> {
   }
 }
 
-export async function openPostgresEngine(connectionString: string, logger: Logger): Promise<Engine> {
+export async function openPostgresEngine(connectionString: string, logger: Logger, { patient }: PostgresOptions = {}): Promise<Engine> {
   await migrateAlone(connectionString);
   const pool = new Pool({
     connectionString,
@@ -36,7 +44,8 @@ export async function openPostgresEngine(connectionString: string, logger: Logge
     application_name: 'outgrown',
     options: '-c TimeZone=UTC',
     connectionTimeoutMillis: 5_000,
-    query_timeout: 30_000,
+    // The second frees the locks of a server that has frozen or lost its network.
+    ...(!patient && { query_timeout: 15_000, idle_in_transaction_session_timeout: 60_000 }),
   });
   pool.on('error', err => logger.warn({ err }, 'lost an idle database connection'));
   // A connection that is in use reports its loss through its next query; unheard, the event would end the process.

@@ -6,6 +6,8 @@ import type { Sql } from './Database';
 
 export const MIGRATIONS = { migrationsFolder: MIGRATIONS_FOLDER };
 
+export const migrationStatements = (): string[][] => readMigrationFiles(MIGRATIONS).map(migration => migration.sql);
+
 /** How many migrations this program knows. Released migrations never change, so the count names a schema. */
 export const knownSchemaVersion = (): number => readMigrationFiles(MIGRATIONS).length;
 

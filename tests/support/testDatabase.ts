@@ -35,6 +35,7 @@ export async function embeddedTemplate() {
 
 export async function openMemoryDatabase(logger: Logger) {
   const client = await PGlite.create({ loadDataDir: new Blob([await readFile(await embeddedTemplate())]) });
+  await client.exec("set timezone to 'UTC'");
   return new AmbientDatabase(await openEmbeddedEngine(client), logger);
 }
 
