@@ -1,0 +1,17 @@
+export const LIMITS = {
+  jsonBytes: 64 * 1024,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 60_000_000,
+  listingPhotos: 8,
+  claimPhotos: 4,
+  searchCharacters: 200,
+  savedSizes: 30,
+  addresses: 30,
+  offersPerDay: 10,
+  failedSignIns: 10,
+  failedSignInMinutes: 15,
+  newAccountsPerHour: 60,
+  requestsPerMinute: 1200,
+  defaultPage: 24,
+  largestPage: 100,
+} as const;

@@ -1,0 +1,166 @@
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"line1" text NOT NULL,
+	"line2" text,
+	"city" text NOT NULL,
+	"region" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"country" text NOT NULL,
+	"is_default" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "identities_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"attached" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" uuid,
+	"display_name" text NOT NULL,
+	"avatar_id" uuid,
+	"is_support" boolean DEFAULT false NOT NULL,
+	"credit_cents" integer DEFAULT 0 NOT NULL,
+	"payout_account_id" text,
+	"rating_avg" double precision,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"push_token" text,
+	"guardian_confirmed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject"),
+	CONSTRAINT "no_negative_credit" CHECK ("users"."credit_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saves" (
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saves_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "size_alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"label" text,
+	"size_system" text NOT NULL,
+	"size_value" double precision NOT NULL,
+	"width" text DEFAULT 'any' NOT NULL,
+	"brand" text,
+	"brand_key" text,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"brand" text NOT NULL,
+	"brand_key" text NOT NULL,
+	"size_system" text NOT NULL,
+	"size_value" double precision NOT NULL,
+	"width" text DEFAULT 'regular' NOT NULL,
+	"condition" text NOT NULL,
+	"shoe_type" text DEFAULT 'other' NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"auto_accept_cents" integer,
+	"auto_decline_below_cents" integer,
+	"status" text DEFAULT 'active' NOT NULL,
+	"reserved_by" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	"alerts_pending" boolean DEFAULT false NOT NULL,
+	"changed_xid" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reserved_has_holder" CHECK (("listings"."status" = 'reserved') = ("listings"."reserved_by" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing" jsonb NOT NULL,
+	"item_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"credit_used_cents" integer NOT NULL,
+	"charged_cents" integer NOT NULL,
+	"payment_ref" text,
+	"ship_to" jsonb,
+	"carrier" text,
+	"tracking" text,
+	"status" text NOT NULL,
+	"ship_by" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	"claim_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_listing_id_unique" UNIQUE("listing_id"),
+	CONSTRAINT "order_adds_up" CHECK ("orders"."charged_cents" + "orders"."credit_used_cents" = "orders"."item_cents" + "orders"."shipping_cents" and "orders"."charged_cents" >= 0 and "orders"."credit_used_cents" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_auth_subject_identities_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saves" ADD CONSTRAINT "saves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saves" ADD CONSTRAINT "saves_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "size_alerts" ADD CONSTRAINT "size_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_reserved_by_users_id_fk" FOREIGN KEY ("reserved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_default_address" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at") WHERE not "photos"."attached";--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "saves_listing_id_index" ON "saves" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "saves_user_id_created_at_listing_id_index" ON "saves" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
+CREATE INDEX "size_alerts_user_id_index" ON "size_alerts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "size_alerts_size_system_size_value_index" ON "size_alerts" USING btree ("size_system","size_value") WHERE "size_alerts"."enabled";--> statement-breakpoint
+CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint
+CREATE INDEX "listings_created_at_index" ON "listings" USING btree ("created_at") WHERE "listings"."alerts_pending";--> statement-breakpoint
+CREATE INDEX "listings_reserved_by_index" ON "listings" USING btree ("reserved_by") WHERE "listings"."reserved_by" is not null;--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_created_at_id_index" ON "orders" USING btree ("seller_id","created_at","id");
