@@ -30,7 +30,7 @@ const config: ExpoConfig = {
       backgroundColor: blue,
     },
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
     intentFilters: linkHost
       ? [
           {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../contexts/theme';
+import { avatarPhotoId } from '../utils/avatar';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
@@ -12,7 +13,7 @@ interface AvatarProps {
 export function Avatar({ user, size = 40 }: AvatarProps): ReactElement {
   const styles = useStyles();
   const disc = [styles.disc, { width: size, height: size }];
-  const photoId = user.avatar_url?.match(/\/media\/([^/?]+)/)?.[1];
+  const photoId = avatarPhotoId(user);
   if (photoId) return <Photo id={photoId} style={disc} />;
 
   return (

@@ -1,3 +1,4 @@
+import type { SessionReply } from '@outgrown/rules/api/accounts';
 import { AuthRequest, dismiss, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -31,7 +32,7 @@ export async function signIn(adultGuardian: boolean): Promise<void> {
   const code = await askForCode(request);
   if (!code) return;
 
-  const { token, user, first_sign_in } = await api.post<{ token: string; user: { id: string }; first_sign_in: boolean }>('/auth/session', {
+  const { token, user, first_sign_in } = await api.post<SessionReply>('/auth/session', {
     code,
     code_verifier: request.codeVerifier,
     redirect_uri: redirectUri,

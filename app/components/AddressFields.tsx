@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AddressValues } from '../hooks/useAddressForm';
+import { space } from '../utils/theme';
+import { FormText } from './FormText';
+import { Text } from './Text';
+
+type Part = Exclude<keyof AddressValues, 'country'>;
+
+export function AddressFields({ form, onSubmit }: { form: UseFormReturn<AddressValues>; onSubmit: () => void }): ReactElement {
+  const { t } = useTranslation('account');
+  const field = (name: Part, next?: Part) =>
+    ({
+      control: form.control,
+      name,
+      label: t(`address.${name}`),
+      autoCapitalize: 'words',
+      autoCorrect: false,
+      enterKeyHint: next ? 'next' : 'done',
+      submitBehavior: 'submit',
+      onSubmitEditing: next ? () => form.setFocus(next) : onSubmit,
+    }) as const;
+  const fields = {
+    name: field('name', 'line1'),
+    line1: field('line1', 'line2'),
+    line2: field('line2', 'city'),
+    city: field('city', 'region'),
+    region: field('region', 'postal_code'),
+    zip: field('postal_code'),
+  };
+
+  return (
+    <>
+      <FormText {...fields.name} autoComplete="name" />
+      <FormText {...fields.line1} autoComplete="address-line1" />
+      <FormText {...fields.line2} autoComplete="address-line2" />
+      <FormText {...fields.city} textContentType="addressCity" />
+      <View style={styles.row}>
+        <FormText {...fields.region} textContentType="addressState" style={styles.half} />
+        {/* A number pad has no hyphen for a ZIP+4. */}
+        <FormText {...fields.zip} autoComplete="postal-code" keyboardType="numbers-and-punctuation" style={styles.half} />
+      </View>
+      <Text variant="small" color="quiet">
+        {t('address.usOnly')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md }, half: { flex: 1 } });

@@ -1,0 +1,37 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from './Banner';
+import { Button, type ButtonProps } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
+  submit: ButtonProps;
+  error: unknown;
+  /** Something has been typed, so closing asks first. */
+  changed: boolean;
+}
+
+/** An open sheet that holds a form. */
+export function FormSheet({ title, onClose, submit, error, changed, children }: PropsWithChildren<FormSheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const answers: ButtonProps[] = [
+    { label: t('unsaved.keep'), onPress: () => setAsking(false) },
+    { label: t('unsaved.discard'), onPress: onClose, variant: 'dangerText' },
+  ];
+  const footer = asking ? (
+    <Banner tone="warning" message={t('unsaved.message')} actions={answers} />
+  ) : (
+    <>
+      <ErrorBanner error={error} />
+      <Button {...submit} />
+    </>
+  );
+
+  return (
+    <Sheet visible title={title} onClose={changed ? () => setAsking(true) : onClose} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Me } from '@outgrown/rules/api/accounts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../components/FormSheet';
+import { PhotoField } from '../../components/PhotoField';
+import { useNameForm } from '../../hooks/useNameForm';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { avatarPhotoId } from '../../utils/avatar';
+import { NameField } from './NameField';
+
+export function EditProfileSheet({ me, onClose }: { me: Me; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const current = avatarPhotoId(me);
+  const uploads = usePhotoUploads({ purpose: 'avatar', max: 1, initialIds: current ? [current] : [] });
+  const { form, submit, busy, error } = useNameForm(me.display_name, onClose);
+  const [pressed, setPressed] = useState(false);
+  const newPhoto = uploads.photos[0]?.key !== current;
+
+  const save = (): void => {
+    setPressed(true);
+    if (!uploads.unfinished) submit(newPhoto ? { avatar_id: uploads.ids[0] ?? null } : {});
+  };
+
+  return (
+    <FormSheet
+      title={t('profile.edit')}
+      onClose={onClose}
+      changed={form.formState.isDirty || newPhoto}
+      error={error}
+      submit={{ label: t('common:save'), busy, onPress: save }}
+    >
+      <NameField form={form} onSubmit={save} />
+      <PhotoField label={t('profile.photo')} uploads={uploads} error={pressed ? uploads.unfinished : null} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export const avatarPhotoId = (user: { avatar_url?: string | null }): string | undefined => user.avatar_url?.match(/\/media\/([^/?]+)/)?.[1];
