@@ -36,7 +36,7 @@ async function phone({ address = networkAddress() }: { address?: string }): Prom
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_PUBLIC_API_URL: settings.publicUrl,
+        EXPO_PUBLIC_SERVER_URL: settings.publicUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: address,
       },
     });

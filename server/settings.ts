@@ -19,6 +19,7 @@ export interface Settings {
   trustProxy: false | number | string[];
   allowTestPayments: boolean;
   rateLimitFactor: number;
+  metricsToken: string | undefined;
   logLevel: string;
   /** The Expo server's sign-in return address. Only the `phone` script sets it; no variable does. */
   expoRedirectUri?: string;
@@ -57,6 +58,10 @@ const variables = z.object({
   TRUST_PROXY: trustProxy.default(false),
   ALLOW_TEST_PAYMENTS: z.stringbool('must be 1 or 0').default(false),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,512}$/, 'must have 16 characters or more, and no spaces')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent').default('info'),
 });
 
@@ -81,6 +86,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustProxy: values.TRUST_PROXY,
     allowTestPayments: values.ALLOW_TEST_PAYMENTS,
     rateLimitFactor: values.RATE_LIMIT_FACTOR,
+    metricsToken: values.METRICS_TOKEN,
     logLevel: values.LOG_LEVEL,
   };
 }

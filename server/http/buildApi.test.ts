@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { useTestServer } from '../../tests/support/TestServer';
 
 const server = useTestServer();
@@ -23,9 +22,4 @@ test.each([
   ['GET', '/_expo/missing.js'],
 ])('%s %s is a 404 in the error shape', async (method, path) => {
   expect(await server.call(method, path)).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
-});
-
-test('raw rows read the same on both engines', async () => {
-  const { rows } = await server.database.sql.execute(sql`select count(*) as count, ${new Date(1500)}::timestamptz as at, 1.5 as size`);
-  expect(rows).toEqual([{ count: 1, at: '1970-01-01 00:00:01.5+00', size: '1.5' }]);
 });

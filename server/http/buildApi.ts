@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { LIMITS } from '@outgrown/rules/limits';
 import { addAccountRoutes } from '../routes/accountRouteList';
 import { addBrowseRoutes } from '../routes/browseRouteList';
 import { addDealRoutes } from '../routes/dealRouteList';
@@ -11,10 +12,12 @@ import type { Services } from '../wiring/wireServices';
 import type { Api } from './Api';
 import { requireBearerTokens } from './bearerAuth';
 import { honourIdempotencyKeys } from './creating';
-import { JSON_BODY_BYTES, replyWithError } from './errorReplies';
+import { replyWithError } from './errorReplies';
 import { describeRoutes } from './openApi';
+import { limitRequests } from './requestLimit';
 import { addSecurityHeaders } from './securityHeaders';
 import { checkWithZod } from './validation';
+import { watchRequests } from './watchRequests';
 import { serveWebApp } from './webApp';
 
 /** Many clients name JSON on a request that has no body. */
@@ -35,7 +38,7 @@ export async function buildApi(services: Services): Promise<Api> {
     childLoggerFactory: parent => parent,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
-    bodyLimit: JSON_BODY_BYTES,
+    bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 120_000,
     trustProxy: typeof trustProxy === 'number' ? (_address: string, hop: number) => hop < trustProxy : trustProxy,
     frameworkErrors: replyWithError,
@@ -50,7 +53,9 @@ export async function buildApi(services: Services): Promise<Api> {
   acceptEmptyJson(api);
   addSecurityHeaders(api, settings);
   requireBearerTokens(api, services.sessions);
-  honourIdempotencyKeys(api);
+  limitRequests(api, services.clock, settings.rateLimitFactor);
+  honourIdempotencyKeys(api, services.keptReplies);
+  watchRequests(api, services.metrics);
   await describeRoutes(api);
 
   addHealthRoutes(api, services);

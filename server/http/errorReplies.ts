@@ -1,13 +1,12 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { LIMITS } from '@outgrown/rules/limits';
 import { isOutage } from '../database/failures';
 import { Refusal } from '../utils/Refusal';
-
-export const JSON_BODY_BYTES = 64 * 1024;
 
 /** Fastify's and its plugins' own refusals, in a parent's words. */
 function fromFramework(status: number): Refusal {
   if (status === 404 || status === 403 || status === 414) return new Refusal(404, 'not_found', "We couldn't find that.");
-  if (status === 413) return new Refusal(413, 'too_large', `That is too much to send at once. The limit is ${JSON_BODY_BYTES / 1024} KB.`);
+  if (status === 413) return new Refusal(413, 'too_large', `That is too much to send at once. The limit is ${LIMITS.jsonBytes / 1024} KB.`);
   if (status === 415 || status === 406) return new Refusal(415, 'unsupported_type', "We can't read that kind of content here.");
   return new Refusal(status, 'bad_input', "We couldn't read that request.");
 }

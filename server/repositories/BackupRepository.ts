@@ -54,9 +54,9 @@ export class BackupRepository {
 
   /** Every record belongs to an account. The lock keeps the answer true until the transaction ends. */
   async lockIfEmpty(): Promise<boolean> {
-    if (await this.hasAccounts()) return false;
+    if (await this.hasRows('users')) return false;
     await this.database.sql.execute(sql`lock table users`);
-    return !(await this.hasAccounts());
+    return !(await this.hasRows('users'));
   }
 
   /** Runs `load` on empty tables of schema `version`, then checks every reference and migrates the rest of the way. */
@@ -66,19 +66,18 @@ export class BackupRepository {
     if (version < migrations.length)
       await this.runAll(['drop schema public cascade', 'create schema public', ...migrations.slice(0, version).flat()]);
 
-    // Tables refer to each other in circles, so no order of loading suits them. Unlike turning triggers off, this needs no superuser.
+    // Tables refer to each other in circles, so no order of loading suits them. Triggers stay on: one restamps listings for the browse index.
     const { rows: steps } = await this.database.sql.execute<{ before: string; after: string }>(sql`
       select format('alter table %s drop constraint %I', conrelid::regclass, conname) as before,
         format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as after
-      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
-      union all
-      select format('alter table %s disable trigger user', oid::regclass), format('alter table %s enable trigger user', oid::regclass)
-      from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace`);
+      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
     await this.runAll(steps.map(step => step.before));
     const tables = await this.tables();
-    for (const { name } of tables) await this.database.sql.execute(sql`delete from ${sql.identifier(name)}`);
+    for (const { name } of tables) {
+      if (await this.hasRows(name)) await this.database.sql.execute(sql`delete from ${sql.identifier(name)}`);
+    }
     await load(tables);
-    await this.runAll([...steps.map(step => step.after), ...migrations.slice(version).flat(), 'analyze']);
+    await this.runAll(['set constraints all immediate', ...steps.map(step => step.after), ...migrations.slice(version).flat(), 'analyze']);
   }
 
   /** Gives the number of rows in `json`, an array. */
@@ -100,8 +99,8 @@ export class BackupRepository {
     }
   }
 
-  private async hasAccounts(): Promise<boolean> {
-    return (await this.database.sql.execute(sql`select 1 from users limit 1`)).rows.length > 0;
+  private async hasRows(table: string): Promise<boolean> {
+    return (await this.database.sql.execute(sql`select 1 from ${sql.identifier(table)} limit 1`)).rows.length > 0;
   }
 
   private async runAll(statements: string[]): Promise<void> {

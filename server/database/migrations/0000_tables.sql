@@ -83,6 +83,15 @@ CREATE TABLE "size_alerts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seller_id" uuid NOT NULL,
@@ -158,6 +167,7 @@ CREATE INDEX "saves_listing_id_index" ON "saves" USING btree ("listing_id");--> 
 CREATE INDEX "saves_user_id_created_at_listing_id_index" ON "saves" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
 CREATE INDEX "size_alerts_user_id_index" ON "size_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "size_alerts_size_system_size_value_index" ON "size_alerts" USING btree ("size_system","size_value") WHERE "size_alerts"."enabled";--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint
 CREATE INDEX "listings_created_at_index" ON "listings" USING btree ("created_at") WHERE "listings"."alerts_pending";--> statement-breakpoint

@@ -1,0 +1,45 @@
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Database } from '../database/Database';
+import { idempotencyKeys } from '../database/schema/idempotency';
+
+export interface KeyedRequest {
+  user_id: string;
+  key: string;
+  fingerprint: string;
+}
+
+export class IdempotencyRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Takes the key, or waits for the transaction that has it and gives what that one kept. A new key's reply is empty. */
+  async take(request: KeyedRequest, created_at: Date): Promise<{ fingerprint: string; reply: string }> {
+    const [row] = await this.database.sql
+      .insert(idempotencyKeys)
+      .values({ ...request, created_at })
+      .onConflictDoUpdate({ target: [idempotencyKeys.user_id, idempotencyKeys.key], set: { key: request.key } })
+      .returning();
+    return row!;
+  }
+
+  async keepReply({ user_id, key }: KeyedRequest, reply: string): Promise<void> {
+    await this.database.sql
+      .update(idempotencyKeys)
+      .set({ reply })
+      .where(and(eq(idempotencyKeys.user_id, user_id), eq(idempotencyKeys.key, key)));
+  }
+
+  /** Removes one batch, and says whether there was any. */
+  async removeSomeBefore(time: Date): Promise<boolean> {
+    const batch = sql`select ctid from ${idempotencyKeys} where ${lt(idempotencyKeys.created_at, time)} limit 1000 for update skip locked`;
+    const removed = await this.database.sql
+      .delete(idempotencyKeys)
+      .where(sql`ctid = any(array(${batch}))`)
+      .returning({ key: idempotencyKeys.key });
+    return removed.length > 0;
+  }
+
+  /** Kept replies hold addresses and children's labels, so they go with the account. */
+  async eraseFor(userId: string): Promise<void> {
+    await this.database.sql.delete(idempotencyKeys).where(eq(idempotencyKeys.user_id, userId));
+  }
+}
