@@ -119,6 +119,22 @@ CREATE TABLE "listings" (
 	CONSTRAINT "reserved_has_holder" CHECK (("listings"."status" = 'reserved') = ("listings"."reserved_by" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"text" text DEFAULT '' NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"automatic" boolean NOT NULL,
+	"decided_by" uuid,
+	"note" text,
+	"delivery_confirmed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "claims_order_id_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -135,11 +151,22 @@ CREATE TABLE "orders" (
 	"tracking" text,
 	"status" text NOT NULL,
 	"ship_by" timestamp (3) with time zone NOT NULL,
+	"shipped_at" timestamp (3) with time zone,
 	"delivered_at" timestamp (3) with time zone,
 	"claim_until" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "orders_listing_id_unique" UNIQUE("listing_id"),
 	CONSTRAINT "order_adds_up" CHECK ("orders"."charged_cents" + "orders"."credit_used_cents" = "orders"."item_cents" + "orders"."shipping_cents" and "orders"."charged_cents" >= 0 and "orders"."credit_used_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"rater_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_to_five_stars" CHECK ("reviews"."stars" between 1 and 5)
 );
 --> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -152,9 +179,13 @@ ALTER TABLE "saves" ADD CONSTRAINT "saves_listing_id_listings_id_fk" FOREIGN KEY
 ALTER TABLE "size_alerts" ADD CONSTRAINT "size_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_reserved_by_users_id_fk" FOREIGN KEY ("reserved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_address" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
@@ -172,5 +203,9 @@ CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree 
 CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint
 CREATE INDEX "listings_created_at_index" ON "listings" USING btree ("created_at") WHERE "listings"."alerts_pending";--> statement-breakpoint
 CREATE INDEX "listings_reserved_by_index" ON "listings" USING btree ("reserved_by") WHERE "listings"."reserved_by" is not null;--> statement-breakpoint
+CREATE INDEX "claims_created_at_id_index" ON "claims" USING btree ("created_at","id") WHERE "claims"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "claims_photo_ids_index" ON "claims" USING gin ("photo_ids");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_seller_id_created_at_id_index" ON "orders" USING btree ("seller_id","created_at","id");
+CREATE INDEX "orders_seller_id_created_at_id_index" ON "orders" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_due_at_id_index" ON "orders" USING btree ("due_at","id") WHERE "orders"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_tracking_index" ON "orders" USING btree ("tracking") WHERE "orders"."tracking" is not null;
