@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+export const button = (within: Page | Locator, name: Name) => within.getByRole('button', { name, exact: true });
+export const field = (within: Page | Locator, name: Name) => within.getByRole('textbox', { name, exact: true });
+export const tab = (page: Page, name: Name) => page.getByRole('tab', { name });
+/** Screens further down the stack stay in the page, hidden; this finds the text that a person sees. */
+export const shown = (within: Page | Locator, text: Name) => within.getByText(text).filter({ visible: true }).first();
+
+async function useSignInPage(page: Page, { email, password }: { email: string; password: string }, isNew: boolean) {
+  await page.getByRole('checkbox', { name: /18 or older/ }).check();
+  const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, 'Sign in or create account').click()]);
+  if (isNew) await popup.getByRole('link', { name: 'Create an account' }).click();
+  const submit = button(popup, isNew ? 'Create account' : 'Sign in');
+  await submit.waitFor();
+  await popup.getByLabel('Email').fill(email);
+  await popup.getByLabel('Password').fill(password);
+  await Promise.all([popup.waitForEvent('close'), submit.click({ noWaitAfter: true })]);
+}
+
+/** From Welcome, through the server's own page. It ends on Onboarding. */
+export async function signUpOnScreen(page: Page) {
+  const login = { email: `${randomUUID()}@example.com`, password: 'ten small toes' };
+  await useSignInPage(page, login, true);
+  return login;
+}
+
+export const signInOnScreen = (page: Page, login: { email: string; password: string }) => useSignInPage(page, login, false);
+
+export async function choosePhotos(page: Page, ...jpegs: Buffer[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Choose photos?$/).click()]);
+  await chooser.setFiles(jpegs.map((buffer, index) => ({ name: `shoe-${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+}
+
+export async function fillAddress(page: Page, { street = '12 Elm Street', zip = '02134' } = {}) {
+  const parts = { 'Full name': 'Dana Reyes', 'Street address': street, City: 'Boston', State: 'MA', 'ZIP code': zip };
+  for (const [label, text] of Object.entries(parts)) await field(page, label).fill(text);
+}
+
+/** axe finds nothing serious on what is now showing. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual([]);
+}
