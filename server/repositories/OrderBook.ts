@@ -1,0 +1,88 @@
+import { and, eq, isNull, lte, notInArray, or, type SQL } from 'drizzle-orm';
+import { daysAfter, FINAL_STATUSES, ORDER_DAYS } from '@outgrown/rules/orders';
+import type { Carrier } from '@outgrown/rules/tracking';
+import type { Database } from '../database/Database';
+import { orders } from '../database/schema/orders';
+
+export type StoredOrder = typeof orders.$inferSelect;
+export type OrderChange = Partial<
+  Pick<StoredOrder, 'status' | 'carrier' | 'tracking' | 'shipped_at' | 'delivered_at' | 'claim_until' | 'closed_at' | 'due_at'>
+>;
+export type Purchase = { id?: string } & Pick<
+  StoredOrder,
+  | 'listing_id'
+  | 'buyer_id'
+  | 'seller_id'
+  | 'listing'
+  | 'item_cents'
+  | 'shipping_cents'
+  | 'credit_used_cents'
+  | 'charged_cents'
+  | 'payment_ref'
+  | 'ship_to'
+>;
+
+export const involves = (userId: string): SQL | undefined => or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId));
+
+/** Order rows as they are stored. `OrderViews` joins them for replies. */
+export class OrderBook {
+  constructor(private readonly database: Database) {}
+
+  async open(purchase: Purchase, paidAt: Date): Promise<StoredOrder> {
+    const times = { created_at: paidAt, ship_by: daysAfter(paidAt, ORDER_DAYS.toShip), due_at: daysAfter(paidAt, ORDER_DAYS.shipReminder) };
+    const [row] = await this.database.sql
+      .insert(orders)
+      .values({ ...purchase, ...times, status: 'paid' })
+      .returning();
+    return row!;
+  }
+
+  async find(id: string): Promise<StoredOrder | undefined> {
+    const [row] = await this.database.sql.select().from(orders).where(eq(orders.id, id));
+    return row;
+  }
+
+  async ofListing(listingId: string): Promise<StoredOrder | undefined> {
+    const [row] = await this.database.sql.select().from(orders).where(eq(orders.listing_id, listingId));
+    return row;
+  }
+
+  async lock(id: string): Promise<StoredOrder> {
+    const [row] = await this.database.sql.select().from(orders).where(eq(orders.id, id)).for('no key update');
+    return row!;
+  }
+
+  async change(id: string, change: OrderChange): Promise<StoredOrder> {
+    const [row] = await this.database.sql.update(orders).set(change).where(eq(orders.id, id)).returning();
+    return row!;
+  }
+
+  /** Orders whose reminder or deadline has come, the longest overdue first. */
+  due(now: Date, { userId, except = [], limit }: { userId?: string; except?: string[]; limit: number }): Promise<StoredOrder[]> {
+    return this.database.sql
+      .select()
+      .from(orders)
+      .where(and(lte(orders.due_at, now), userId ? involves(userId) : undefined, notInArray(orders.id, except)))
+      .orderBy(orders.due_at, orders.id)
+      .limit(limit);
+  }
+
+  /** Orders sent under this number that no one has marked delivered. */
+  inTransit(carrier: Carrier, tracking: string): Promise<StoredOrder[]> {
+    return this.database.sql
+      .select()
+      .from(orders)
+      .where(and(eq(orders.tracking, tracking), eq(orders.carrier, carrier), isNull(orders.delivered_at), isNull(orders.closed_at)));
+  }
+
+  async anyUnfinished(userId: string): Promise<boolean> {
+    const unfinished = and(involves(userId), notInArray(orders.status, [...FINAL_STATUSES]));
+    const rows = await this.database.sql.select({ id: orders.id }).from(orders).where(unfinished).limit(1);
+    return rows.length > 0;
+  }
+
+  /** A tracking number leads to the buyer's town, so it goes with the address. */
+  async eraseAddresses(buyerId: string): Promise<void> {
+    await this.database.sql.update(orders).set({ ship_to: null, tracking: null }).where(eq(orders.buyer_id, buyerId));
+  }
+}

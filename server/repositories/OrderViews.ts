@@ -1,0 +1,76 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Person } from '@outgrown/rules/api/common';
+import type { OrderRole } from '@outgrown/rules/api/orders';
+import type { Database } from '../database/Database';
+import { keyset } from '../database/keyset';
+import { users } from '../database/schema/accounts';
+import { claims, orders, reviews } from '../database/schema/orders';
+import { type Page, type PageRequest, toPage } from '../utils/paging';
+import { involves, type StoredOrder } from './OrderBook';
+import { personColumns } from './personColumns';
+
+export interface OrderView {
+  order: StoredOrder;
+  buyer: Person;
+  seller: Person;
+  claim: typeof claims.$inferSelect | null;
+  stars: number | null;
+  payout_account_id: string | null;
+  transfer_status: 'owed' | 'sent' | null;
+}
+
+const buyers = alias(users, 'buyers');
+const sellers = alias(users, 'sellers');
+
+/** Orders joined with all that a screen shows of them. */
+export class OrderViews {
+  constructor(private readonly database: Database) {}
+
+  async one(orderId: string): Promise<OrderView | undefined> {
+    const [view] = await this.joined().where(eq(orders.id, orderId));
+    return view;
+  }
+
+  async ofUser(userId: string, role: OrderRole | undefined, page: PageRequest): Promise<Page<OrderView>> {
+    const theirs = role ? eq(role === 'buying' ? orders.buyer_id : orders.seller_id, userId) : involves(userId);
+    const { after, order, limit } = keyset(orders.created_at, orders.id, page);
+    const rows = await this.joined()
+      .where(and(theirs, after))
+      .orderBy(...order)
+      .limit(limit);
+    return toPage(rows, page, view => ({ at: view.order.created_at, id: view.order.id }));
+  }
+
+  async ofClaim(claimId: string): Promise<OrderView | undefined> {
+    const [view] = await this.joined().where(eq(claims.id, claimId));
+    return view;
+  }
+
+  async withOpenClaims(page: PageRequest): Promise<Page<OrderView>> {
+    const { after, order, limit } = keyset(claims.created_at, claims.id, page, 'oldest');
+    const rows = await this.joined()
+      .where(and(sql`${claims.status} = 'open'`, after))
+      .orderBy(...order)
+      .limit(limit);
+    return toPage(rows, page, ({ claim }) => ({ at: claim!.created_at, id: claim!.id }));
+  }
+
+  private joined() {
+    return this.database.sql
+      .select({
+        order: orders,
+        buyer: personColumns(buyers),
+        seller: personColumns(sellers),
+        claim: claims,
+        stars: reviews.stars,
+        payout_account_id: sellers.payout_account_id,
+        transfer_status: sql<null>`null`,
+      })
+      .from(orders)
+      .innerJoin(buyers, eq(buyers.id, orders.buyer_id))
+      .innerJoin(sellers, eq(sellers.id, orders.seller_id))
+      .leftJoin(claims, eq(claims.order_id, orders.id))
+      .leftJoin(reviews, eq(reviews.order_id, orders.id));
+  }
+}
