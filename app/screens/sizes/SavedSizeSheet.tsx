@@ -1,0 +1,100 @@
+import type { SizeAlert } from '@outgrown/rules/api/alerts';
+import { ALERT_WIDTHS } from '@outgrown/rules/listing';
+import type { Size } from '@outgrown/rules/sizes';
+import { childLabelProblem } from '@outgrown/rules/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandPicker } from '../../components/BrandPicker';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Field } from '../../components/Field';
+import { Sheet } from '../../components/Sheet';
+import { SizePicker } from '../../components/SizePicker';
+import { TextField } from '../../components/TextField';
+import { useSaveSizeAlert } from '../../hooks/useSizeAlerts';
+import { widthName } from '../../utils/pairWords';
+
+interface SavedSizeSheetProps {
+  /** What the form starts with: a saved size to edit, or any fields of a new one. */
+  start: Partial<SizeAlert>;
+  onClose: () => void;
+  onSaved?: (alert: SizeAlert) => void;
+}
+
+/** Adds or edits a saved size. It is open for as long as it is mounted. */
+export function SavedSizeSheet({ start, onClose, onSaved }: SavedSizeSheetProps): ReactElement {
+  const { t } = useTranslation('alerts');
+  const save = useSaveSizeAlert({ inlineError: true });
+  const { id, size_system, size_value } = start;
+  const [first] = useState({
+    label: start.label ?? '',
+    size: size_system && size_value ? ({ size_system, size_value } as Size) : null,
+    width: start.width ?? 'any',
+    brand: start.brand ?? '',
+  });
+  const [draft, setDraft] = useState(first);
+  const [submitted, setSubmitted] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+  const change = (fields: Partial<typeof first>): void => setDraft({ ...draft, ...fields });
+  const labelProblem = childLabelProblem(draft.label);
+
+  const submit = (): void => {
+    setSubmitted(true);
+    if (!draft.size || labelProblem) return;
+    // A name is not kept on the device, so one that was left alone may only be missing from the cache.
+    const label = draft.label === first.label ? undefined : draft.label;
+    const fields = { label, ...draft.size, width: draft.width, brand: draft.brand || null };
+    save.mutate(id ? { id, ...fields } : fields, {
+      onSuccess: alert => {
+        onClose();
+        onSaved?.(alert);
+      },
+    });
+  };
+
+  return (
+    <Sheet
+      visible
+      title={id ? t('form.editTitle') : t('form.addTitle')}
+      onClose={draft.label === first.label ? onClose : () => setLeaving(true)}
+      footer={
+        <>
+          <ErrorBanner error={save.error} />
+          <Button label={t('form.save')} busy={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <TextField
+        label={t('form.name')}
+        hint={t('form.nameHint')}
+        error={labelProblem}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        value={draft.label}
+        onChangeText={label => change({ label })}
+      />
+      <SizePicker value={draft.size} onChange={size => change({ size })} error={submitted && !draft.size ? t('form.sizeMissing') : null} />
+      <Field label={t('form.width')}>
+        <ChipRow role="radiogroup" aria-label={t('form.width')}>
+          {[...ALERT_WIDTHS].sort().map(width => (
+            <Chip key={width} role="radio" label={widthName(width)} selected={width === draft.width} onPress={() => change({ width })} />
+          ))}
+        </ChipRow>
+      </Field>
+      <BrandPicker label={t('form.brand')} optional value={draft.brand} onChange={brand => change({ brand })} />
+      <ConfirmSheet
+        visible={leaving}
+        title={t('form.discardTitle')}
+        message={t('form.discardMessage')}
+        confirmLabel={t('form.discard')}
+        cancelLabel={t('form.keep')}
+        variant="danger"
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    </Sheet>
+  );
+}
