@@ -12,7 +12,7 @@ const refreshes = [queryKeys.inbox];
 
 export const useInbox = (): Paged<InboxItem> => usePagedQuery({ queryKey: [...queryKeys.inbox, 'items'], path: '/notifications' });
 
-export const useMarkAllRead = (): Action<unknown> => useAction({ run: () => api.post('/notifications/read'), refreshes });
+export const useMarkAllRead = (): Action<unknown> => useAction({ run: () => api.post('/notifications/read-all'), refreshes });
 
 /** Opens what an item is about. If it cannot be marked as read it opens all the same, and stays unread. */
 export function useOpenInboxItem(): (item: InboxItem) => void {
