@@ -1,8 +1,11 @@
 import type { AccountServices } from './accounts';
 import type { Core } from './Core';
 
-export type BrowseServices = object;
+export interface BrowseServices {
+  /** Call it wherever a listing row is written, inside the transaction or after it, so that this server's next page shows the change. */
+  listingsChanged(): void;
+}
 
 export function wireBrowse(_core: Core, _earlier: AccountServices): BrowseServices {
-  return {};
+  return { listingsChanged: () => undefined };
 }
