@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/Screen';
 import type { StackProps } from '../navigation/routes';
+import { GuardedListingForm } from './sell/GuardedListingForm';
+import { OwnListing } from './sell/OwnListing';
 
-export function EditListingScreen(_props: StackProps<'EditListing'>): ReactElement {
-  return <Screen />;
+export function EditListingScreen({ route, navigation }: StackProps<'EditListing'>): ReactElement {
+  return (
+    <OwnListing id={route.params.id} status="active">
+      {listing => <GuardedListingForm source={listing} inPlace onSaved={() => navigation.goBack()} />}
+    </OwnListing>
+  );
 }

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useFinishOnboarding } from '../hooks/useAccount';
 import { AddressStep } from './onboarding/AddressStep';
 import { NameStep } from './onboarding/NameStep';
+import { SizesStep } from './onboarding/SizesStep';
 
-const STEPS = [NameStep, AddressStep];
+const STEPS = [NameStep, SizesStep, AddressStep];
 
 /** Each step saves its own answer, so skipping the rest loses nothing. */
 export function OnboardingScreen(): ReactElement {

@@ -1,0 +1,74 @@
+import type { Listing } from '@outgrown/rules/api/listings';
+import { LIMITS } from '@outgrown/rules/limits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { ApiError } from '../utils/ApiError';
+import { resolverOf, showRefusal } from '../utils/forms';
+import { readListing, type ListingValues } from '../utils/listingForm';
+import type { PhotoUploads } from '../utils/photoDraft';
+import { useSaveListing } from './useMyListings';
+import { usePhotoUploads } from './usePhotoUploads';
+
+export interface ListingFormOptions {
+  initial: ListingValues;
+  /** The listing to change; left out, a new one is published. */
+  editing?: Listing;
+  onChange: (values: ListingValues) => void;
+  onSaved: (listing: Listing) => void;
+}
+
+interface ListingFormState {
+  form: UseFormReturn<ListingValues>;
+  uploads: PhotoUploads;
+  submit: () => void;
+  busy: boolean;
+  error: Error | null;
+}
+
+/** `onProblems` gets the names of the fields that stopped a submission. */
+export function useListingForm(options: ListingFormOptions, onProblems: (names: string[]) => void): ListingFormState {
+  const { initial, editing, onChange, onSaved } = options;
+  const uploads = usePhotoUploads({ purpose: 'listing', max: LIMITS.listingPhotos, initialIds: initial.photo_ids });
+  const save = useSaveListing(editing?.id);
+  const [waiting, setWaiting] = useState(false);
+  const form = useForm<ListingValues>({
+    defaultValues: initial,
+    mode: 'onTouched',
+    shouldFocusError: false,
+    resolver: resolverOf(values => {
+      const { problems } = readListing(values);
+      return { ...problems, photo_ids: uploads.uploading ? undefined : (uploads.unfinished ?? problems.photo_ids) };
+    }),
+  });
+
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }), [form, onChange]);
+  useEffect(() => {
+    form.setValue('photo_ids', uploads.ids, { shouldValidate: form.getFieldState('photo_ids').invalid });
+  }, [form, uploads.ids, uploads.unfinished]);
+
+  const send = form.handleSubmit(
+    values => {
+      const { listing } = readListing(values);
+      if (uploads.uploading || !listing) return setWaiting(true);
+      save.mutate(listing, {
+        onSuccess: onSaved,
+        onError: error => {
+          showRefusal(form, error);
+          if (error instanceof ApiError) onProblems(Object.keys(error.fields));
+        },
+      });
+    },
+    errors => onProblems(Object.keys(errors))
+  );
+
+  // Pressed while photos were still on their way: carry on by itself once they are there.
+  const resume = useEffectEvent(() => {
+    setWaiting(false);
+    void send();
+  });
+  useEffect(() => {
+    if (waiting && !uploads.uploading) resume();
+  }, [waiting, uploads.uploading]);
+
+  return { form, uploads, submit: () => void send(), busy: waiting || save.isPending, error: save.error };
+}

@@ -1,0 +1,36 @@
+import type { Listing } from '@outgrown/rules/api/listings';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { NotLoaded } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useFreshListing } from '../../hooks/useMyListings';
+import { useMyId } from '../../hooks/useSession';
+
+interface OwnListingProps {
+  id: string;
+  status: 'active' | 'removed';
+  children: (listing: Listing) => ReactElement;
+}
+
+/** Draws `children` once it is known that the pair is this user's and in `status`. */
+export function OwnListing({ id, status, children }: OwnListingProps): ReactElement {
+  const { t } = useTranslation(['sell', 'common']);
+  const navigation = useNavigation();
+  const myId = useMyId();
+  const query = useFreshListing(id);
+  const listing = query.data;
+  if (listing && listing.seller_id === myId && listing.status === status) return children(listing);
+
+  const action = { label: t('common:screens.MyListings'), onPress: () => navigation.navigate('MyListings') };
+  return (
+    <Screen>
+      {listing ? (
+        <EmptyState icon="lock-outline" title={t(`locked.${status}.title`)} hint={t(`locked.${status}.hint`)} action={action} />
+      ) : (
+        <NotLoaded query={query} />
+      )}
+    </Screen>
+  );
+}
