@@ -111,12 +111,91 @@ CREATE TABLE "listings" (
 	"auto_decline_below_cents" integer,
 	"status" text DEFAULT 'active' NOT NULL,
 	"reserved_by" uuid,
+	"paying" boolean DEFAULT false NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"alerts_pending" boolean DEFAULT false NOT NULL,
 	"changed_xid" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "reserved_has_holder" CHECK (("listings"."status" = 'reserved') = ("listings"."reserved_by" is not null))
+	CONSTRAINT "reserved_has_holder" CHECK (("listings"."status" = 'reserved') = ("listings"."reserved_by" is not null)),
+	CONSTRAINT "paying_is_reserved" CHECK (not "listings"."paying" or "listings"."status" = 'reserved')
+);
+--> statement-breakpoint
+CREATE TABLE "provider_charges" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"refunded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_payouts" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"account_id" text NOT NULL,
+	"amount_cents" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_lines" (
+	"subject_id" uuid NOT NULL,
+	"entry" text NOT NULL,
+	"account" text NOT NULL,
+	"user_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_lines_subject_id_entry_account_pk" PRIMARY KEY("subject_id","entry","account")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"offer_id" uuid,
+	"item_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"credit_used_cents" integer NOT NULL,
+	"charged_cents" integer NOT NULL,
+	"ship_to" jsonb,
+	"status" text NOT NULL,
+	"message" text,
+	"tried_at" timestamp (3) with time zone NOT NULL,
+	"check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"payment_ref" text,
+	"status" text DEFAULT 'owed' NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"next_try_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transfer_has_amount" CHECK ("transfers"."amount_cents" > 0),
+	CONSTRAINT "refund_has_charge" CHECK (("transfers"."kind" = 'refund') = ("transfers"."payment_ref" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"negotiation_id" uuid NOT NULL,
+	"step" integer NOT NULL,
+	"parent_offer_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"from_role" text NOT NULL,
+	"status" text NOT NULL,
+	"end_reason" text,
+	"automatic" boolean DEFAULT false NOT NULL,
+	"order_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"accepted_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "open_offer_is_due" CHECK (("offers"."due_at" is not null) = ("offers"."status" in ('pending', 'accepted') and "offers"."order_id" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "claims" (
@@ -179,6 +258,8 @@ ALTER TABLE "saves" ADD CONSTRAINT "saves_listing_id_listings_id_fk" FOREIGN KEY
 ALTER TABLE "size_alerts" ADD CONSTRAINT "size_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_reserved_by_users_id_fk" FOREIGN KEY ("reserved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +284,20 @@ CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree 
 CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint
 CREATE INDEX "listings_created_at_index" ON "listings" USING btree ("created_at") WHERE "listings"."alerts_pending";--> statement-breakpoint
 CREATE INDEX "listings_reserved_by_index" ON "listings" USING btree ("reserved_by") WHERE "listings"."reserved_by" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_attempt" ON "payment_attempts" USING btree ("listing_id") WHERE "payment_attempts"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "payment_attempts_listing_id_buyer_id_created_at_index" ON "payment_attempts" USING btree ("listing_id","buyer_id","created_at");--> statement-breakpoint
+CREATE INDEX "payment_attempts_check_at_index" ON "payment_attempts" USING btree ("check_at") WHERE "payment_attempts"."check_at" is not null;--> statement-breakpoint
+CREATE INDEX "transfers_user_id_kind_created_at_order_id_index" ON "transfers" USING btree ("user_id","kind","created_at","order_id");--> statement-breakpoint
+CREATE INDEX "transfers_next_try_at_index" ON "transfers" USING btree ("next_try_at") WHERE "transfers"."next_try_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_offer" ON "offers" USING btree ("listing_id","buyer_id") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_accepted_offer" ON "offers" USING btree ("listing_id") WHERE "offers"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "offers_due" ON "offers" USING btree ("due_at") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_due_on_pair" ON "offers" USING btree ("listing_id","due_at") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_open_to_buy" ON "offers" USING btree ("buyer_id","created_at","id") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_open_to_sell" ON "offers" USING btree ("seller_id","created_at","id") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_listing_id_buyer_id_created_at_index" ON "offers" USING btree ("listing_id","buyer_id","created_at");--> statement-breakpoint
+CREATE INDEX "offers_buyer_id_created_at_id_index" ON "offers" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "offers_seller_id_created_at_id_index" ON "offers" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_created_at_id_index" ON "claims" USING btree ("created_at","id") WHERE "claims"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "claims_photo_ids_index" ON "claims" USING gin ("photo_ids");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint

@@ -28,6 +28,8 @@ export const listings = pgTable(
     status: text({ enum: LISTING_STATUSES }).notNull().default('active'),
     /** The buyer who holds the pair, by an accepted offer or a payment under way. */
     reserved_by: uuid().references(() => users.id),
+    /** The holder's payment is under way, so nothing may end the reservation. */
+    paying: boolean().notNull().default(false),
     version: integer().notNull().default(1),
     /** Committed with the listing and cleared with the inbox items, so that a crash loses no alert. */
     alerts_pending: boolean().notNull().default(false),
@@ -46,5 +48,6 @@ export const listings = pgTable(
       .on(t.reserved_by)
       .where(sql`${t.reserved_by} is not null`),
     check('reserved_has_holder', sql`(${t.status} = 'reserved') = (${t.reserved_by} is not null)`),
+    check('paying_is_reserved', sql`not ${t.paying} or ${t.status} = 'reserved'`),
   ]
 );
