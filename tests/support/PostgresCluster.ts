@@ -30,6 +30,9 @@ export class PostgresCluster {
   private readonly user = unprivileged();
   private readonly folder = mkdtempSync(path.join(tmpdir(), 'outgrown-postgres-'));
 
+  /** Unless `durable`, it runs without fsync: what is written still outlives a killed process, the only crash that a test can make. */
+  constructor(private readonly options: { durable?: boolean } = {}) {}
+
   async create() {
     if (this.user) chownSync(this.folder, this.user.uid, this.user.gid);
     const password = randomUUID();
@@ -54,9 +57,8 @@ export class PostgresCluster {
     return this;
   }
 
-  /** Without fsync: what is written still outlives a killed process, which is the only crash that a test can make. */
   async start() {
-    const options = `-p ${this.port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c fsync=off -c max_connections=400`;
+    const options = `-p ${this.port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=400 -c fsync=${this.options.durable ? 'on' : 'off'}`;
     await this.run('pg_ctl', 'start', '-w', '-D', 'data', '-l', 'log', '-o', options);
   }
 
