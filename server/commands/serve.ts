@@ -42,7 +42,6 @@ export async function serve(settings: Settings, { overrides, prepare }: ServeOpt
   refuseTestPaymentsInPublic(settings);
   const logger = createLogger(settings.logLevel);
   const stop = stopRequested(logger);
-  logger.info({ database: settings.databaseUrl ? 'postgresql' : 'embedded' }, 'opening the database');
   const database = await openDatabase(settings, logger);
   const marketplace = new Marketplace(database, settings, logger, overrides);
   let closeControl: (() => Promise<void>) | undefined;

@@ -1,0 +1,1 @@
+module.exports = require('../serverConfig').serverConfig('tests/package/*.test.ts');
