@@ -14,7 +14,7 @@ export const useMyListings = (): Paged<PairCard> => usePagedQuery({ queryKey: qu
 export const useFreshListing = (id: string): Loadable<Listing> =>
   useQuery({
     queryKey: ['listingToEdit', id],
-    queryFn: ({ signal }) => api.get<Listing>(`/listings/${id}`, { signal }),
+    queryFn: ({ signal }) => api.get<Listing>(`/me/listings/${id}`, { signal }),
     gcTime: 0,
     staleTime: Infinity,
     meta: { persist: false },

@@ -6,7 +6,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useFreshListing } from '../../hooks/useMyListings';
-import { useMyId } from '../../hooks/useSession';
 
 interface OwnListingProps {
   id: string;
@@ -14,14 +13,13 @@ interface OwnListingProps {
   children: (listing: Listing) => ReactElement;
 }
 
-/** Draws `children` once it is known that the pair is this user's and in `status`. */
+/** Draws `children` once it is known that this user's pair is in `status`. */
 export function OwnListing({ id, status, children }: OwnListingProps): ReactElement {
   const { t } = useTranslation(['sell', 'common']);
   const navigation = useNavigation();
-  const myId = useMyId();
   const query = useFreshListing(id);
   const listing = query.data;
-  if (listing && listing.seller_id === myId && listing.status === status) return children(listing);
+  if (listing?.status === status) return children(listing);
 
   const action = { label: t('common:screens.MyListings'), onPress: () => navigation.navigate('MyListings') };
   return (

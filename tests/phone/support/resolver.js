@@ -2,4 +2,7 @@ const reactNative = require('@react-native/jest-preset/jest/resolver');
 const worklets = require('react-native-worklets/jest/resolver');
 
 module.exports = (request, options) =>
-  worklets(request, { ...options, defaultResolver: (path, inner) => reactNative(path, { ...inner, defaultResolver: options.defaultResolver }) });
+  worklets(request, {
+    ...options,
+    defaultResolver: (path, inner) => reactNative(path, { ...inner, defaultResolver: options.defaultResolver }),
+  });
