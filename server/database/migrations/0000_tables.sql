@@ -16,6 +16,7 @@ CREATE TABLE "identities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text NOT NULL,
+	"password_version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "identities_email_unique" UNIQUE("email")
 );
@@ -28,9 +29,30 @@ CREATE TABLE "photos" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reset_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"identity_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"identity_id" uuid NOT NULL,
+	"password_version" integer NOT NULL,
+	"code_challenge" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"tries" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -81,6 +103,12 @@ CREATE TABLE "size_alerts" (
 	"brand_key" text,
 	"enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -250,7 +278,9 @@ CREATE TABLE "reviews" (
 --> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_auth_subject_identities_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saves" ADD CONSTRAINT "saves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,14 +301,21 @@ CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--
 CREATE UNIQUE INDEX "one_default_address" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at") WHERE not "photos"."attached";--> statement-breakpoint
+CREATE INDEX "reset_links_identity_id_index" ON "reset_links" USING btree ("identity_id");--> statement-breakpoint
+CREATE INDEX "reset_links_expires_at_index" ON "reset_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_identity_id_index" ON "sign_in_codes" USING btree ("identity_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "throttles_expires_at_index" ON "throttles" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_push_token_index" ON "users" USING hash ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "one_match_a_pair" ON "notifications" USING btree ("target_id","user_id") WHERE "notifications"."kind" = 'size_match';--> statement-breakpoint
 CREATE INDEX "saves_listing_id_index" ON "saves" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "saves_user_id_created_at_listing_id_index" ON "saves" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
 CREATE INDEX "size_alerts_user_id_index" ON "size_alerts" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "size_alerts_size_system_size_value_index" ON "size_alerts" USING btree ("size_system","size_value") WHERE "size_alerts"."enabled";--> statement-breakpoint
+CREATE INDEX "size_alerts_size_system_size_value_user_id_index" ON "size_alerts" USING btree ("size_system","size_value","user_id") WHERE "size_alerts"."enabled";--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint

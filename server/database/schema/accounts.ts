@@ -8,8 +8,41 @@ export const identities = pgTable('identities', {
   id: randomId(),
   email: text().notNull().unique(),
   password_hash: text().notNull(),
+  /** Rises with each new password, which voids the codes that the old one earned. */
+  password_version: integer().notNull().default(1),
   created_at: instant().notNull(),
 });
+
+const identityId = () =>
+  uuid()
+    .notNull()
+    .references(() => identities.id, { onDelete: 'cascade' });
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    code_hash: text().primaryKey(),
+    identity_id: identityId(),
+    password_version: integer().notNull(),
+    code_challenge: text().notNull(),
+    redirect_uri: text().notNull(),
+    expires_at: instant().notNull(),
+  },
+  t => [index().on(t.identity_id), index().on(t.expires_at)]
+);
+
+export const resetLinks = pgTable(
+  'reset_links',
+  { token_hash: text().primaryKey(), identity_id: identityId(), expires_at: instant().notNull() },
+  t => [index().on(t.identity_id), index().on(t.expires_at)]
+);
+
+/** Tries counted toward a limit, shared by all servers. The key is a hash, since it is made of emails and network addresses. */
+export const throttles = pgTable(
+  'throttles',
+  { key: text().primaryKey(), tries: integer().notNull(), expires_at: instant().notNull() },
+  t => [index().on(t.expires_at)]
+);
 
 export const users = pgTable(
   'users',
@@ -30,7 +63,12 @@ export const users = pgTable(
     created_at: instant().notNull(),
     deleted_at: instant(),
   },
-  t => [check('no_negative_credit', sql`${t.credit_cents} >= 0`)]
+  t => [
+    check('no_negative_credit', sql`${t.credit_cents} >= 0`),
+    index()
+      .using('hash', t.push_token)
+      .where(sql`${t.push_token} is not null`),
+  ]
 );
 
 export const sessions = pgTable(

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, customType, index, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ALERT_WIDTHS } from '@outgrown/rules/listing';
 import { NOTIFICATION_KINDS } from '@outgrown/rules/states';
 import { users } from './accounts';
@@ -24,7 +24,7 @@ export const sizeAlerts = pgTable(
   t => [
     index().on(t.user_id),
     index()
-      .on(t.size_system, t.size_value)
+      .on(t.size_system, t.size_value, t.user_id)
       .where(sql`${t.enabled}`),
   ]
 );
@@ -62,5 +62,15 @@ export const notifications = pgTable(
     index()
       .on(t.user_id)
       .where(sql`not ${t.read}`),
+    uniqueIndex('one_match_a_pair')
+      .on(t.target_id, t.user_id)
+      .where(sql`${t.kind} = 'size_match'`),
   ]
 );
+
+/** Socket.IO's PostgreSQL adapter passes messages that are too long for NOTIFY through here, and clears them itself. */
+export const socketAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  created_at: timestamp({ withTimezone: true }).defaultNow(),
+  payload: customType<{ data: Buffer }>({ dataType: () => 'bytea' })(),
+});

@@ -1,0 +1,44 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { me } from '@outgrown/rules/api/accounts';
+import type { Database } from '../database/Database';
+import { users } from '../database/schema/accounts';
+import { personColumns } from './personColumns';
+
+export type Profile = z.output<typeof me>;
+export type Account = typeof users.$inferSelect;
+
+const live = (id: string) => and(eq(users.id, id), isNull(users.deleted_at));
+
+export class AccountRepository {
+  constructor(private readonly database: Database) {}
+
+  async add(account: typeof users.$inferInsert): Promise<void> {
+    await this.database.sql.insert(users).values(account);
+  }
+
+  async idOfIdentity(identityId: string): Promise<string | undefined> {
+    const [row] = await this.database.sql.select({ id: users.id }).from(users).where(eq(users.auth_subject, identityId));
+    return row?.id;
+  }
+
+  async profile(id: string): Promise<Profile | undefined> {
+    const { is_support, credit_cents, payout_account_id, created_at } = users;
+    const columns = { ...personColumns(users), is_support, credit_cents, payout_account_id, created_at };
+    const [row] = await this.database.sql.select(columns).from(users).where(live(id));
+    return row;
+  }
+
+  async lock(id: string, strength: 'key share' | 'no key update' | 'update'): Promise<Account | undefined> {
+    const [row] = await this.database.sql.select().from(users).where(live(id)).for(strength);
+    return row;
+  }
+
+  async change(id: string, change: Partial<Account>): Promise<void> {
+    await this.database.sql.update(users).set(change).where(live(id));
+  }
+
+  async dropPushToken(token: string): Promise<void> {
+    await this.database.sql.update(users).set({ push_token: null }).where(eq(users.push_token, token));
+  }
+}

@@ -1,0 +1,70 @@
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import type { NotificationKind } from '@outgrown/rules/states';
+import type { Database } from '../database/Database';
+import { keyset } from '../database/keyset';
+import { users } from '../database/schema/accounts';
+import { notifications, saves } from '../database/schema/alerts';
+import type { PageRequest } from '../utils/paging';
+
+export type StoredItem = typeof notifications.$inferSelect;
+
+export interface News {
+  kind: NotificationKind;
+  target_id: string;
+  title: string;
+  body: string;
+}
+
+const uuids = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
+
+export class InboxRepository {
+  constructor(private readonly database: Database) {}
+
+  addFor(userIds: string[], news: News, at: Date): Promise<StoredItem[]> {
+    return this.add(sql`${users.id} = any(${uuids(userIds)})`, news, at);
+  }
+
+  addForSavers(except: string[], news: News, at: Date): Promise<StoredItem[]> {
+    const savers = sql`select ${saves.user_id} from ${saves} where ${saves.listing_id} = ${news.target_id}`;
+    return this.add(sql`${users.id} in (${savers}) and ${users.id} <> all(${uuids(except)})`, news, at);
+  }
+
+  page(userId: string, page: PageRequest): Promise<StoredItem[]> {
+    const { after, order, limit } = keyset(notifications.created_at, notifications.id, page);
+    return this.database.sql
+      .select()
+      .from(notifications)
+      .where(and(eq(notifications.user_id, userId), after))
+      .orderBy(...order)
+      .limit(limit);
+  }
+
+  countUnread(userId: string): Promise<number> {
+    return this.database.sql.$count(notifications, and(eq(notifications.user_id, userId), not(notifications.read)));
+  }
+
+  async markRead(userId: string, id: string): Promise<StoredItem | undefined> {
+    const own = and(eq(notifications.id, id), eq(notifications.user_id, userId));
+    const [row] = await this.database.sql.update(notifications).set({ read: true }).where(own).returning();
+    return row;
+  }
+
+  async markAllRead(userId: string): Promise<void> {
+    await this.database.sql
+      .update(notifications)
+      .set({ read: true })
+      .where(and(eq(notifications.user_id, userId), not(notifications.read)));
+  }
+
+  /** One statement however many are told. A repeated size match is left out, and so is an account that is deleted. */
+  private async add(recipients: SQL, news: News, at: Date): Promise<StoredItem[]> {
+    const { rows } = await this.database.sql.execute<{ id: string; user_id: string }>(sql`
+      insert into ${notifications} (user_id, kind, target_id, title, body, created_at)
+      select ${users.id}, ${news.kind}, ${news.target_id}::uuid, ${news.title}, ${news.body}, ${at.toISOString()}::timestamptz
+      from ${users} where ${users.deleted_at} is null and ${recipients}
+      for key share
+      on conflict do nothing
+      returning id, user_id`);
+    return rows.map(row => ({ ...news, ...row, read: false, created_at: at }));
+  }
+}

@@ -1,0 +1,63 @@
+import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
+import type { PhotoPurpose } from '@outgrown/rules/states';
+import type { Database } from '../database/Database';
+import { photos, users } from '../database/schema/accounts';
+import { listings } from '../database/schema/listings';
+
+export type StoredPhoto = typeof photos.$inferSelect;
+
+export class PhotoRepository {
+  constructor(private readonly database: Database) {}
+
+  async add(photo: typeof photos.$inferInsert): Promise<void> {
+    await this.database.sql.insert(photos).values(photo);
+  }
+
+  async find(id: string): Promise<StoredPhoto | undefined> {
+    const [row] = await this.database.sql.select().from(photos).where(eq(photos.id, id));
+    return row;
+  }
+
+  /** How many of them were that owner's, for that purpose. */
+  async attach(ownerId: string, purpose: PhotoPurpose, ids: string[]): Promise<number> {
+    const owned = and(inArray(photos.id, ids), eq(photos.owner_id, ownerId), eq(photos.purpose, purpose));
+    return (await this.database.sql.update(photos).set({ attached: true }).where(owned).returning({ id: photos.id })).length;
+  }
+
+  async detach(ids: string[]): Promise<void> {
+    await this.database.sql.update(photos).set({ attached: false }).where(inArray(photos.id, ids));
+  }
+
+  /** Makes all of an owner's photos due for the clean-up, whatever shows them. */
+  async abandonAllOf(ownerId: string): Promise<void> {
+    await this.database.sql
+      .update(photos)
+      .set({ attached: false, created_at: new Date(0) })
+      .where(eq(photos.owner_id, ownerId));
+  }
+
+  /** A detached photo can still be in use: a pair that is listed again shares its photos with the first listing. */
+  lockUnattached(before: Date, limit: number): Promise<(Pick<StoredPhoto, 'id' | 'owner_id' | 'purpose'> & { in_use: boolean })[]> {
+    const onListing = sql`exists (select from ${listings} where ${listings.seller_id} = ${photos.owner_id} and ${photos.id} = any(${listings.photo_ids}))`;
+    return this.database.sql
+      .select({
+        id: photos.id,
+        owner_id: photos.owner_id,
+        purpose: photos.purpose,
+        in_use: sql<boolean>`${users.deleted_at} is null and ${onListing}`,
+      })
+      .from(photos)
+      .innerJoin(users, eq(users.id, photos.owner_id))
+      .where(and(not(photos.attached), lte(photos.created_at, before)))
+      .limit(limit)
+      .for('update', { of: photos, skipLocked: true });
+  }
+
+  async remove(ids: string[]): Promise<void> {
+    await this.database.sql.delete(photos).where(inArray(photos.id, ids));
+  }
+
+  async isClaimPhotoShownTo(_photo: StoredPhoto, _userId: string): Promise<boolean> {
+    return false;
+  }
+}
