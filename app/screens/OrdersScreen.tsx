@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
+import { SegmentedTabs } from '../components/SegmentedTabs';
+import { useOrderList } from '../hooks/useOrderList';
 import type { StackProps } from '../navigation/routes';
+import { OrderTile } from './orders/OrderTile';
 
-export function OrdersScreen(_props: StackProps<'Orders'>): ReactElement {
-  return <Screen />;
+const ROLES = ['buying', 'selling'] as const;
+
+export function OrdersScreen({ navigation, route }: StackProps<'Orders'>): ReactElement {
+  const { t } = useTranslation('orders');
+  const selling = route.params?.role === 'selling';
+  const role = selling ? 'selling' : 'buying';
+  const orders = useOrderList(role);
+  const start = { label: t(`empty.${role}.action`), onPress: () => navigation.popTo('Tabs', { screen: selling ? 'Sell' : 'Home' }) };
+
+  return (
+    <Screen scroll={false}>
+      <SegmentedTabs
+        options={ROLES.map(value => ({ value, label: t(`tabs.${value}`) }))}
+        value={role}
+        onChange={value => navigation.setParams({ role: value })}
+      />
+      <PagedList
+        key={role}
+        query={orders}
+        empty={<EmptyState icon="receipt-long" title={t(`empty.${role}.title`)} hint={t(`empty.${role}.hint`)} action={start} />}
+        renderItem={order => (
+          <OrderTile order={order} side={selling ? 'seller' : 'buyer'} onPress={() => navigation.navigate('Order', { id: order.id })} />
+        )}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import type { Order } from '@outgrown/rules/api/orders';
+import { claimTextProblem } from '@outgrown/rules/claims';
+import { LIMITS } from '@outgrown/rules/limits';
+import { CLAIM_REASONS, type ClaimReason } from '@outgrown/rules/states';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { OrderedPair } from '../../components/OrderedPair';
+import { PhotoField } from '../../components/PhotoField';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useFileClaim } from '../../hooks/useOrder';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { showToast } from '../../utils/toast';
+import { LeaveGuard } from '../forms/LeaveGuard';
+
+export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void }): ReactElement {
+  const { t } = useTranslation('orders');
+  const file = useFileClaim();
+  const uploads = usePhotoUploads({ purpose: 'claim', max: LIMITS.claimPhotos });
+  const [reason, setReason] = useState<ClaimReason>();
+  const [text, setText] = useState('');
+  const [tried, setTried] = useState(false);
+  const problems = {
+    reason: reason ? undefined : t('form.chooseReason'),
+    text: claimTextProblem({ reason, text }),
+    photos: uploads.unfinished,
+  };
+  const first = Object.values(problems).find(Boolean);
+  const shown: Partial<typeof problems> = tried ? problems : {};
+
+  const send = (): void => {
+    setTried(true);
+    if (reason && !first) file.mutate({ order_id: order.id, reason, text, photo_ids: uploads.ids });
+    // The field at fault may be scrolled out of sight.
+    else if (first) showToast({ tone: 'error', message: first });
+  };
+  const sent = (): void => {
+    showToast({ message: t('form.sent') });
+    onSent();
+  };
+  const footer = (
+    <>
+      <ErrorBanner error={file.error} />
+      <Button label={t('form.submit')} busy={file.isPending} onPress={send} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Card>
+        <OrderedPair order={order} />
+      </Card>
+      <Banner icon="verified-user" message={t('form.intro')} />
+      <ChoiceGroup
+        label={t('form.reason')}
+        error={shown.reason}
+        choices={CLAIM_REASONS.map(value => ({ value, title: t(`claim.reason.${value}`), hint: t(`claim.reasonHint.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+      />
+      <TextField multiline label={t('form.text')} hint={t('form.textHint')} error={shown.text} value={text} onChangeText={setText} />
+      <PhotoField label={t('form.photos')} hint={t('form.photosHint', { max: uploads.max })} error={shown.photos} uploads={uploads} />
+      <LeaveGuard changed={text.trim() !== '' || uploads.photos.length > 0} saved={file.isSuccess} onSaved={sent} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Claim, OrderSummary } from '@outgrown/rules/api/orders';
+import { dollars } from '@outgrown/rules/money';
+import { ORDER_DAYS, totalOf } from '@outgrown/rules/orders';
+import type { Side } from '@outgrown/rules/states';
+import { KNOWN_CARRIERS, type Carrier } from '@outgrown/rules/tracking';
+import { t } from 'i18next';
+import { momentText } from './moments';
+
+export const sideIn = (order: OrderSummary, userId: string | undefined): Side => (order.seller_id === userId ? 'seller' : 'buyer');
+
+/** What any sentence about an order may mention. */
+export const orderFacts = (order: OrderSummary, now: number): { total: string; when: string; days: number } => ({
+  total: dollars(totalOf(order)),
+  when: order.deadline ? momentText(order.deadline, now) : '',
+  days: ORDER_DAYS.toClaim,
+});
+
+export const otherParty = (order: OrderSummary, side: Side): string =>
+  t(`orders:with.${side}`, { name: (side === 'buyer' ? order.seller : order.buyer).display_name });
+
+export const carrierName = (carrier: Carrier): string =>
+  carrier === 'other' ? t('orders:shipping.otherCarrier') : KNOWN_CARRIERS[carrier].name;
+
+export function claimHeadline(claim: Claim): string {
+  if (!claim.automatic) return t(`orders:claim.reason.${claim.reason}`);
+  return t(claim.status === 'refund' && !claim.decided_by ? 'orders:claim.automatic.unshipped' : 'orders:claim.automatic.silent');
+}
