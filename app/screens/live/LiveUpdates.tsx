@@ -1,7 +1,9 @@
+import type { ReactElement } from 'react';
 import { useLiveEvents } from '../../hooks/useLiveEvents';
+import { PaymentNotice } from './PaymentNotice';
 
-/** Mounted once, inside the signed-in navigator. */
-export function LiveUpdates(): null {
+/** Mounted once, under the signed-in navigator. */
+export function LiveUpdates(): ReactElement {
   useLiveEvents();
-  return null;
+  return <PaymentNotice />;
 }

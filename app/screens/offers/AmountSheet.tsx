@@ -1,0 +1,107 @@
+import type { PairCard } from '@outgrown/rules/api/listings';
+import { amountText, dollars, readAmount } from '@outgrown/rules/money';
+import { OFFER_HOURS, offerAmountProblem, type Answered } from '@outgrown/rules/offers';
+import type { Side } from '@outgrown/rules/states';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { IconNote } from '../../components/IconNote';
+import { MoneyField } from '../../components/MoneyField';
+import { PairSummary } from '../../components/PairSummary';
+import { PriceGuideNote } from '../../components/PriceGuideNote';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useOnline } from '../../contexts/online';
+import { usePriceGuide } from '../../hooks/usePriceGuide';
+import { ApiError } from '../../utils/ApiError';
+import type { Suggestion } from '../../utils/offerSuggestions';
+import { takeHomeText } from '../../utils/offerWords';
+import { fitLabel } from '../../utils/pairWords';
+import { SuggestionChips } from './SuggestionChips';
+
+interface AmountSheetProps {
+  title: string;
+  pair: PairCard;
+  side: Side;
+  /** The offer being countered, if any. */
+  answered?: Answered;
+  hint: string;
+  suggestions: Suggestion[];
+  /** Above the send button. */
+  notice?: ReactNode;
+  sending: { isPending: boolean; error: Error | null; reset: () => void };
+  onSend: (cents: number) => void;
+  onClose: () => void;
+}
+
+/** Asks for the amount of an offer or a counter. Open for as long as it is mounted. */
+export function AmountSheet(props: AmountSheetProps): ReactElement {
+  const { title, pair, side, answered, hint, suggestions, notice, sending, onSend, onClose } = props;
+  const { t } = useTranslation('offers');
+  const online = useOnline();
+  const guide = usePriceGuide(pair);
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+
+  const amount = readAmount(typed);
+  const problem = amount.cents === undefined ? amount.problem : offerAmountProblem(amount.cents, pair.price_cents, answered);
+  const cents = problem ? undefined : amount.cents;
+  const refusal = sending.error instanceof ApiError ? sending.error.fields.amount_cents : undefined;
+  const kind = answered ? 'counter' : 'offer';
+
+  const type = (text: string): void => {
+    setTyped(text);
+    if (!sending.isPending) sending.reset();
+  };
+  const send = (): void => {
+    setTried(true);
+    if (cents !== undefined && !sending.isPending) onSend(cents);
+  };
+
+  const footer = (
+    <>
+      {notice}
+      {!refusal && <ErrorBanner error={sending.error} />}
+      {!online && <IconNote icon="cloud-off">{t('offline')}</IconNote>}
+      <Text variant="small" color={cents === undefined ? 'quiet' : 'text'} aria-live="polite" center>
+        {cents === undefined ? (
+          t(`amount.promise.${side}`)
+        ) : (
+          <>
+            <Text variant="small" bold>
+              {takeHomeText(side, cents, pair.shipping_cents)}
+            </Text>{' '}
+            {t(`amount.noFee.${side}`)}
+          </>
+        )}
+      </Text>
+      <Button label={t(`amount.send.${kind}`)} busy={sending.isPending} disabled={!online} onPress={send} />
+    </>
+  );
+
+  return (
+    <Sheet visible title={title} onClose={onClose} footer={footer}>
+      <PairSummary photoId={pair.cover_id} title={pair.title} detail={fitLabel(pair)}>
+        <Text variant="small">
+          {t(pair.shipping_cents > 0 ? 'listed.withShipping' : 'listed.freeShipping', {
+            price: dollars(pair.price_cents),
+            shipping: dollars(pair.shipping_cents),
+          })}
+        </Text>
+      </PairSummary>
+      <SuggestionChips suggestions={suggestions} chosen={cents} onChoose={chosen => type(amountText(chosen))} />
+      <MoneyField
+        label={t(`amount.label.${kind}`)}
+        hint={hint}
+        error={(tried && problem) || refusal}
+        value={typed}
+        onChangeText={type}
+        onSubmitEditing={send}
+        returnKeyType="send"
+      />
+      <PriceGuideNote guide={guide} />
+      <IconNote icon="schedule">{t(`amount.terms.${side}`, { hours: OFFER_HOURS })}</IconNote>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { PairCard } from '@outgrown/rules/api/listings';
+import { dollars } from '@outgrown/rules/money';
+import { leastOffer } from '@outgrown/rules/offers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useMakeOffer } from '../../hooks/useOffers';
+import { discountSuggestions } from '../../utils/offerSuggestions';
+import { showToast } from '../../utils/toast';
+import { AmountSheet } from './AmountSheet';
+
+export function MakeOfferSheet({ pair, onClose }: { pair: PairCard; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('offers');
+  const navigation = useNavigation();
+  const making = useMakeOffer(({ status, amount_cents }) => {
+    // Declined on the spot: the sheet stays, ready for a higher amount.
+    if (status === 'declined') return;
+    onClose();
+    showToast({ tone: 'success', message: t(status === 'accepted' ? 'sent.accepted' : 'sent.offer', { amount: dollars(amount_cents) }) });
+    navigation.navigate('Tabs', { screen: 'Offers', params: { box: 'sent' } }, { pop: true });
+  });
+  const declined = making.data?.status === 'declined' && making.data;
+
+  return (
+    <AmountSheet
+      title={t('make.title')}
+      pair={pair}
+      side="buyer"
+      hint={t('make.least', { least: dollars(leastOffer(pair.price_cents)) })}
+      suggestions={discountSuggestions(pair.price_cents)}
+      notice={declined && <Banner tone="warning" message={t('make.declined', { amount: dollars(declined.amount_cents) })} />}
+      sending={making}
+      onSend={amount_cents => making.mutate({ listing_id: pair.id, amount_cents })}
+      onClose={onClose}
+    />
+  );
+}
