@@ -1,4 +1,18 @@
+import { browsePage, browseQuery, priceGuide, priceGuideQuery } from '@outgrown/rules/api/browse';
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
-export async function addBrowseRoutes(_api: Api, _services: Services): Promise<void> {}
+export async function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Services): Promise<void> {
+  api.get(
+    '/listings',
+    { schema: { summary: 'Pairs on sale, filtered and searched, with counts', querystring: browseQuery, response: { 200: browsePage } } },
+    // JSON text passes by the serializer, which the reply's type does not know.
+    async (request, reply) => reply.type('application/json; charset=utf-8').send((await browsing.pageJson(request.query)) as never)
+  );
+
+  api.get(
+    '/price-guide',
+    { schema: { summary: 'What similar pairs are listed at', querystring: priceGuideQuery, response: { 200: priceGuide } } },
+    request => priceGuidance.guideFor(request.query)
+  );
+}

@@ -1,0 +1,101 @@
+import type { SizeSystem, Rung } from '@outgrown/rules/sizes';
+import { LADDER } from '@outgrown/rules/sizes';
+import { readAmount } from '@outgrown/rules/money';
+
+/** What a phrase of a search means, when it is more than words. */
+export type Meaning =
+  | { kind: 'size'; rungs: Rung[]; wide: boolean }
+  | { kind: 'size_group'; size_system: SizeSystem }
+  | { kind: 'width' }
+  | { kind: 'price'; min_price_cents?: number; max_price_cents?: number };
+
+export interface Phrase {
+  pattern: RegExp;
+  /** Undefined leaves the match as text. */
+  read(parts: Record<string, string | undefined>): Meaning | undefined;
+}
+
+const r = String.raw;
+const phrase = (pattern: string, read: Phrase['read']): Phrase => ({
+  // Not within a word, nor within a longer number such as 10.25.
+  pattern: new RegExp(r`(?<![\p{L}\p{N}$]|\d[.,])(?:${pattern})(?![\p{L}\p{N}]|[.,]\d)`, 'giu'),
+  read,
+});
+
+const NUMBER = r`(?<whole>\d{1,2})(?:(?<half>[.,]5| ?½|[ -]1[/⁄]2)|[.,]0)?`;
+const SIZE_WORD = r`(?:sizes?|sz)[.:]? ?`;
+const LEAD = r`(?:${SIZE_WORD})?(?:us ?)?`;
+const WIDE = r`(?<wide> ?x?w)?`;
+const KIDS = r`kid['’]?s?['’]?`;
+const GROUP = r`(?<group>toddler['’]?s?|infant|baby|youth|junior|(?<!(?:ten|10) )little(?:[ -]?${KIDS})?|big(?:[ -]?${KIDS})?|${KIDS}|child(?:ren)?['’]?s?)`;
+const REGION = r`(?<region>eur?o?|european|uk)`;
+const AMOUNT = (name: string): string => r`\$? ?(?<${name}>\d{1,6}(?:[.,]\d{1,2})?)(?: ?(?:\$|dollars?|bucks|usd))?`;
+
+const valueOf = ({ whole, half }: Record<string, string | undefined>): number => Number(whole) + (half ? 0.5 : 0);
+const numbered = (value: number): Rung[] => LADDER.filter(rung => rung.size_value === value);
+
+/** A number can stand twice on the ladder: first on the child scale (C), then on the youth scale (Y). */
+function onScale(value: number, scale: 'child' | 'youth' | undefined): Rung[] {
+  const rungs = numbered(value);
+  if (scale === 'child') return rungs.slice(0, 1);
+  return scale === 'youth' ? rungs.filter(rung => rung.size_system !== 'toddler') : rungs;
+}
+
+function inGroup(value: number, group: string): Rung[] {
+  if (/^(toddler|infant|baby)/i.test(group)) return onScale(value, 'child');
+  if (/^(youth|junior|big)/i.test(group)) return onScale(value, 'youth');
+  const little = /^little/i.test(group) ? numbered(value).filter(rung => rung.size_system === 'little_kid') : [];
+  return little.length > 0 ? little : numbered(value);
+}
+
+/** The chart skips some numbers, so one that falls in a gap gives the size on each side. */
+function converted(value: number, region: 'eu' | 'uk'): Rung[] {
+  const exact = LADDER.filter(rung => rung[region] === value);
+  return exact.length > 0 ? exact : LADDER.filter(rung => Math.abs(rung[region] - value) <= 0.5);
+}
+
+const size = (rungs: Rung[], wide?: string): Meaning => ({ kind: 'size', rungs, wide: !!wide });
+const byRegion: Phrase['read'] = parts => size(converted(valueOf(parts), /uk/i.test(parts.region!) ? 'uk' : 'eu'), parts.wide);
+const byGroup: Phrase['read'] = parts => size(inGroup(valueOf(parts), parts.group!), parts.wide);
+const byLetter: Phrase['read'] = parts => size(onScale(valueOf(parts), /[yj]/i.test(parts.letter!) ? 'youth' : 'child'), parts.wide);
+const byNumberIfAny: Phrase['read'] = parts =>
+  numbered(valueOf(parts)).length > 0 ? size(numbered(valueOf(parts)), parts.wide) : undefined;
+
+const byPrice: Phrase['read'] = ({ least, most }) => {
+  const [low, high] = [least && readAmount(least).cents, most && readAmount(most).cents] as (number | undefined)[];
+  const swapped = low !== undefined && high !== undefined && low > high;
+  return { kind: 'price', min_price_cents: swapped ? high : low, max_price_cents: swapped ? low : high };
+};
+
+/** Tried in order, each on the text that those before it have left. */
+export const NUMBER_PHRASES: readonly Phrase[] = [
+  phrase(r`between ${AMOUNT('least')} and ${AMOUNT('most')}`, byPrice),
+  phrase(r`(?:from )?(?=\$|[\d.]+ ?(?:-|–|to) ?(?:\$|[\d.]+ ?(?:\$|dollar)))${AMOUNT('least')} ?(?:-|–|to) ?${AMOUNT('most')}`, byPrice),
+  phrase(r`(?:under|below|less than|cheaper than|up to|at most|max(?= ?\$)|<=?) ?${AMOUNT('most')}`, byPrice),
+  phrase(r`(?:over|above|more than|at least|from(?= ?\$)|>=?) ?${AMOUNT('least')}`, byPrice),
+  phrase(r`(?=\$|[\d.,]+ ?(?:\$|dollar|bucks))${AMOUNT('most')}(?: (?:or|and) (?:less|under|below)| max)?`, byPrice),
+
+  phrase(r`(?:${SIZE_WORD})?${REGION}[.:]? ?(?:${SIZE_WORD})?${NUMBER}${WIDE}`, byRegion),
+  phrase(r`(?:${SIZE_WORD})?${NUMBER} ?${REGION}`, byRegion),
+  // The letter must stand alone, so that "4 t-strap" keeps its "t".
+  phrase(r`${LEAD}(?:${GROUP} (?:${SIZE_WORD})?)?${NUMBER} ?(?<letter>[ctyk])(?!-\p{L})${WIDE}`, byLetter),
+  phrase(r`${LEAD}(?<letter>[cj])${NUMBER}${WIDE}`, byLetter),
+  phrase(r`${LEAD}${GROUP}[ :]*${LEAD}${NUMBER}${WIDE}`, byGroup),
+  // Models that go by a small number: "Jordan 4 toddler" names no size.
+  phrase(r`(?<!(?:jordans?|retro|force|aj) )${LEAD}${NUMBER}${WIDE} \(?${GROUP}(?<!little|big)\)?`, byGroup),
+  phrase(r`(?:${SIZE_WORD}(?:us ?)?|us ?)${NUMBER}${WIDE}`, parts => {
+    const value = valueOf(parts);
+    // No US size is this high, so "size 28" was read from a European tag.
+    return size(value >= LADDER[0]!.eu ? converted(value, 'eu') : numbered(value), parts.wide);
+  }),
+  phrase(r`${NUMBER}(?<wide>x?w)`, byNumberIfAny),
+  phrase(r`^${NUMBER}$`, byNumberIfAny),
+];
+
+export const WORD_PHRASES: readonly Phrase[] = [
+  phrase(r`(?:extra[ -]?)?wide(?:[ -](?:width|fit|feet))?`, () => ({ kind: 'width' })),
+  phrase(r`(?<group>toddler['’]?s?|(?:little|big)[ -]?${KIDS})`, ({ group = '' }) => ({
+    kind: 'size_group',
+    size_system: /^t/i.test(group) ? 'toddler' : /^l/i.test(group) ? 'little_kid' : 'big_kid',
+  })),
+];

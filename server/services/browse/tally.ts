@@ -1,0 +1,97 @@
+import { CONDITIONS, PRICE_CENTS, SHOE_TYPES, WIDTHS } from '@outgrown/rules/listing';
+import { LADDER } from '@outgrown/rules/sizes';
+import type { PairIndex } from './pairIndex/PairIndex';
+import { BRAND_MASK, FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
+import type { SortedEntries } from './pairIndex/SortedEntries';
+import { MISS, type Selection } from './Selection';
+
+/** Each count is at its value's place in the ladder, the brand table or the rules' list. */
+export interface Tally {
+  total: number;
+  size: number[];
+  brand: Int32Array;
+  condition: number[];
+  width: number[];
+  shoe_type: number[];
+}
+
+function countPriced(list: SortedEntries, { leastPrice, mostPrice }: Selection): number {
+  return leastPrice === PRICE_CENTS.least && mostPrice === PRICE_CENTS.most ? list.length : list.countBetween(leastPrice, mostPrice);
+}
+
+/** With words to match, both counts come from one pass over the pairs that have them. */
+function countMatches(
+  { tags, prices }: PairIndex,
+  selection: Selection,
+  words: Uint32Array,
+  perShelf: Int32Array,
+  perBrand: Int32Array
+): void {
+  const { misses, wantedBrands, leastPrice, mostPrice } = selection;
+  const [shelfBits, shelfMask] = [SHELF_BITS, SHELF_MASK];
+  for (let at = 0; at < words.length; at++) {
+    for (let bits = words[at]! | 0; bits !== 0; bits &= bits - 1) {
+      const slot = at * 32 + 31 - Math.clz32(bits & -bits);
+      if (prices[slot]! < leastPrice || prices[slot]! > mostPrice) continue;
+      const shelf = tags[slot]! & shelfMask;
+      const brand = tags[slot]! >>> shelfBits;
+      perShelf[shelf]! += wantedBrands[brand]!;
+      if (misses[shelf] === 0) perBrand[brand]!++;
+    }
+  }
+}
+
+function countShelves({ shelves }: PairIndex, selection: Selection, perShelf: Int32Array): void {
+  const { brands, misses, leastPrice, mostPrice } = selection;
+  if (brands) return brands.forEach(({ byPrice }) => byPrice.tallyBetween(leastPrice, mostPrice, perShelf, 0, SHELF_MASK));
+  for (let shelf = 0; shelf < misses.length; shelf++) {
+    // A shelf that misses two filters is in no count.
+    if ((misses[shelf]! & (misses[shelf]! - 1)) === 0) perShelf[shelf] = countPriced(shelves[shelf]!, selection);
+  }
+}
+
+function countBrands({ shelves, brands }: PairIndex, selection: Selection, perBrand: Int32Array): void {
+  const { misses, leastPrice, mostPrice } = selection;
+  const wanted: SortedEntries[] = [];
+  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) wanted.push(shelves[shelf]!);
+  if (wanted.length === shelves.length) for (const { number, byPrice } of brands.all) perBrand[number] = countPriced(byPrice, selection);
+  else for (const shelf of wanted) shelf.tallyBetween(leastPrice, mostPrice, perBrand, SHELF_BITS, BRAND_MASK);
+}
+
+const zeros = ({ length }: readonly unknown[]): number[] => new Array<number>(length).fill(0);
+
+function sumShelves(perShelf: Int32Array, misses: Uint8Array, brand: Int32Array): Tally {
+  const [size, width, condition, shoe_type] = [zeros(LADDER), zeros(WIDTHS), zeros(CONDITIONS), zeros(SHOE_TYPES)];
+  const [conditions, types] = [condition.length, shoe_type.length];
+  const [onlySize, onlyWidth, onlyCondition, onlyType] = [MISS.size, MISS.width, MISS.condition, MISS.shoe_type];
+  let total = 0;
+  for (let fit = 0; fit < FITS; fit++) {
+    let [inSize, inWidth, shelf] = [0, 0, fit * KINDS];
+    for (let grade = 0; grade < conditions; grade++) {
+      for (let type = 0; type < types; type++, shelf++) {
+        const count = perShelf[shelf]!;
+        const missed = misses[shelf]!;
+        if (missed === 0) total += count;
+        if ((missed & ~onlySize) === 0) inSize += count;
+        if ((missed & ~onlyWidth) === 0) inWidth += count;
+        if ((missed & ~onlyCondition) === 0) condition[grade]! += count;
+        if ((missed & ~onlyType) === 0) shoe_type[type]! += count;
+      }
+    }
+    size[Math.floor(fit / width.length)]! += inSize;
+    width[fit % width.length]! += inWidth;
+  }
+  return { total, size, brand, condition, width, shoe_type };
+}
+
+/** Exact counts. Without `byBrand` the brand counts may be left at zero, which saves a pass. */
+export function tally(index: PairIndex, selection: Selection, { byBrand } = { byBrand: true }): Tally {
+  const perShelf = new Int32Array(selection.misses.length);
+  const perBrand = new Int32Array(selection.wantedBrands.length);
+  if (selection.text) countMatches(index, selection, selection.text.words, perShelf, perBrand);
+  else if (selection.leastPrice <= selection.mostPrice) {
+    countShelves(index, selection, perShelf);
+    if (byBrand) countBrands(index, selection, perBrand);
+  }
+  return sumShelves(perShelf, selection.misses, perBrand);
+}
