@@ -30,7 +30,7 @@ function readPhrases(text: string): { parts: Part[]; rest: string } {
     rest = rest.replace(pattern, (words, ...more) => {
       const meaning = read(typeof more.at(-1) === 'object' ? more.at(-1) : {});
       if (!meaning) return words;
-      const start = more.find(argument => typeof argument === 'number');
+      const start: number = more.find(argument => typeof argument === 'number')!;
       parts.push({ ...meaning, start, end: start + words.length });
       return TAKEN.repeat(words.length);
     });
