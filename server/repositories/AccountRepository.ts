@@ -2,7 +2,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { me } from '@outgrown/rules/api/accounts';
 import type { Database } from '../database/Database';
-import { users } from '../database/schema/accounts';
+import { addresses, identities, users } from '../database/schema/accounts';
+import { notifications, saves, sizeAlerts } from '../database/schema/alerts';
 import { personColumns } from './personColumns';
 
 export type Profile = z.output<typeof me>;
@@ -36,6 +37,15 @@ export class AccountRepository {
 
   async change(id: string, change: Partial<Account>): Promise<void> {
     await this.database.sql.update(users).set(change).where(live(id));
+  }
+
+  /** Leaves an anonymous row, which orders and the ledger still point to. */
+  async erase({ id, auth_subject }: Account, display_name: string, deleted_at: Date): Promise<void> {
+    const { sql } = this.database;
+    for (const table of [addresses, sizeAlerts, saves, notifications]) await sql.delete(table).where(eq(table.user_id, id));
+    const nothing = { auth_subject: null, avatar_id: null, payout_account_id: null, push_token: null, rating_avg: null };
+    await this.change(id, { ...nothing, rating_count: 0, is_support: false, display_name, deleted_at });
+    if (auth_subject) await sql.delete(identities).where(eq(identities.id, auth_subject));
   }
 
   async dropPushToken(token: string): Promise<void> {

@@ -31,10 +31,6 @@ export class IdentityRepository {
     await this.database.sql.delete(resetLinks).where(eq(resetLinks.identity_id, id));
   }
 
-  async remove(id: string): Promise<void> {
-    await this.database.sql.delete(identities).where(eq(identities.id, id));
-  }
-
   async addCode(code: SignInCode): Promise<void> {
     await this.database.sql.insert(signInCodes).values(code);
   }

@@ -1,8 +1,9 @@
-import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
 import type { PhotoPurpose } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
 import { photos, users } from '../database/schema/accounts';
 import { listings } from '../database/schema/listings';
+import { claims, orders } from '../database/schema/orders';
 
 export type StoredPhoto = typeof photos.$inferSelect;
 
@@ -57,7 +58,15 @@ export class PhotoRepository {
     await this.database.sql.delete(photos).where(inArray(photos.id, ids));
   }
 
-  async isClaimPhotoShownTo(_photo: StoredPhoto, _userId: string): Promise<boolean> {
-    return false;
+  /** True for the two parties of the claim that it is on, and for agents. */
+  async isClaimPhotoShownTo(photoId: string, userId: string): Promise<boolean> {
+    const entitled = or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId), eq(users.is_support, true));
+    const found = await this.database.sql
+      .select({ id: claims.id })
+      .from(claims)
+      .innerJoin(orders, eq(orders.id, claims.order_id))
+      .innerJoin(users, eq(users.id, userId))
+      .where(and(arrayContains(claims.photo_ids, [photoId]), entitled));
+    return found.length > 0;
   }
 }

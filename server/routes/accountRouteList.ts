@@ -5,6 +5,7 @@ import { addInboxRoutes } from './inboxRoutes';
 import { addMediaRoutes } from './mediaRoutes';
 import { addMeRoutes } from './meRoutes';
 import { addSaveRoutes } from './saveRoutes';
+import { addSharingRoutes } from './sharingRoutes';
 import { addSignInPageRoutes } from './signInPageRoutes';
 import { addSizeAlertRoutes } from './sizeAlertRoutes';
 
@@ -16,4 +17,5 @@ export async function addAccountRoutes(api: Api, services: Services): Promise<vo
   addInboxRoutes(api, services);
   addSizeAlertRoutes(api, services);
   addSaveRoutes(api, services);
+  addSharingRoutes(api, services);
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { ListeningPool } from '../database/ListeningPool';
 import { AccountRepository } from '../repositories/AccountRepository';
 import { AddressRepository } from '../repositories/AddressRepository';
 import { IdentityRepository } from '../repositories/IdentityRepository';
@@ -27,6 +28,7 @@ import { PhotoFiles } from '../services/media/PhotoFiles';
 import { PhotoLibrary } from '../services/media/PhotoLibrary';
 import { LiveSockets } from '../services/push/LiveSockets';
 import { SocketPushSender } from '../services/push/SocketPushSender';
+import { LinkPreviews } from '../services/sharing/LinkPreviews';
 import type { Core } from './Core';
 
 export interface AccountServices {
@@ -43,6 +45,7 @@ export interface AccountServices {
   sizeAlerts: SizeAlerts;
   sizeMatching: SizeMatching;
   savedPairs: SavedPairs;
+  linkPreviews: LinkPreviews;
 }
 
 export function wireAccounts({ database, clock, settings, logger, background, overrides, onStop }: Core): AccountServices {
@@ -51,10 +54,11 @@ export function wireAccounts({ database, clock, settings, logger, background, ov
   const sessionStore = new SessionRepository(database);
   const throttleStore = new ThrottleRepository(database);
   const inboxStore = new InboxRepository(database);
+  const saveStore = new SaveRepository(database);
   const alertStore = new SizeAlertRepository(database);
 
   const sessions = new Sessions(database, sessionStore, clock);
-  const sockets = new LiveSockets(sessions, database.postgresPool, logger);
+  const sockets = new LiveSockets(sessions, database.postgresPool && new ListeningPool(database.postgresPool), logger);
   const localPush = new SocketPushSender(sockets);
   const push = overrides.push?.(localPush) ?? localPush;
   const notifier = new Notifier(database, inboxStore, push, sockets, clock);
@@ -95,6 +99,7 @@ export function wireAccounts({ database, clock, settings, logger, background, ov
     inbox: new Inbox(inboxStore),
     sizeAlerts: new SizeAlerts(alertStore, accounts, clock),
     sizeMatching,
-    savedPairs: new SavedPairs(database, new SaveRepository(database), accounts, clock),
+    savedPairs: new SavedPairs(database, saveStore, accounts, clock),
+    linkPreviews: new LinkPreviews(saveStore, publicUrl),
   };
 }

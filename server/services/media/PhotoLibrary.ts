@@ -38,7 +38,7 @@ export class PhotoLibrary {
     const photo = await this.store.find(id);
     if (photo?.purpose !== 'claim') throw notFound('photo');
     const userId = await viewer();
-    const allowed = userId === photo.owner_id || (await this.store.isClaimPhotoShownTo(photo, userId));
+    const allowed = userId === photo.owner_id || (await this.store.isClaimPhotoShownTo(id, userId));
     const bytes = allowed && (await this.files.read(id, 'claim', size));
     if (!bytes) throw notFound('photo');
     return { bytes, restricted: true };

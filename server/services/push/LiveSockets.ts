@@ -1,8 +1,8 @@
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { LiveEvents } from '@outgrown/rules/api/inbox';
+import type { ListeningPool } from '../../database/ListeningPool';
 import type { Logger } from '../../utils/logger';
 import { digest } from '../../utils/secrets';
 import type { Sessions } from '../accounts/Sessions';
@@ -18,7 +18,7 @@ export class LiveSockets {
 
   constructor(
     private readonly sessions: Sessions,
-    private readonly pool: Pool | undefined,
+    private readonly pool: ListeningPool | undefined,
     private readonly logger: Logger
   ) {
     sessions.onEnd(hashes => this.io?.in(hashes).disconnectSockets(true));
@@ -29,7 +29,7 @@ export class LiveSockets {
     const io = new Server(server, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
     if (this.pool) {
       io.adapter(
-        createAdapter(this.pool, { errorHandler: err => this.logger.warn({ err }, 'live events between servers were interrupted') })
+        createAdapter(this.pool.forAdapter, { errorHandler: err => this.logger.warn({ err }, 'live events between servers were interrupted') })
       );
     }
     io.use((socket, next) => {
@@ -67,6 +67,7 @@ export class LiveSockets {
     this.io = undefined;
     io?.engine.close();
     await io?.sockets.adapter.close();
+    this.pool?.close();
   }
 
   private async admit(socket: Socket): Promise<boolean> {
