@@ -45,6 +45,9 @@ export const offers = pgTable(
       index('offers_due_on_pair').on(t.listing_id, t.due_at).where(open),
       index('offers_open_to_buy').on(t.buyer_id, t.created_at, t.id).where(open),
       index('offers_open_to_sell').on(t.seller_id, t.created_at, t.id).where(open),
+      index('offers_accepted_unpaid')
+        .on(t.buyer_id)
+        .where(sql`${t.accepted_at} is not null and ${t.order_id} is null`),
       index().on(t.listing_id, t.buyer_id, t.created_at),
       index().on(t.buyer_id, t.created_at, t.id),
       index().on(t.seller_id, t.created_at, t.id),

@@ -1,4 +1,5 @@
-import type { TransferRepository } from '../../repositories/TransferRepository';
+import { type FinalStatus, settlementOf } from '@outgrown/rules/orders';
+import type { NewTransfer, TransferRepository } from '../../repositories/TransferRepository';
 import type { Clock } from '../../utils/Clock';
 import { creditOf, HELD, type Ledger, owedTo, PROVIDER } from './Ledger';
 
@@ -36,25 +37,33 @@ export class Escrow {
   }
 
   /** For a charge that came after its attempt had given back the pair and the credit. */
-  async returnLateCharge(attempt: Payment, payment_ref: string | null): Promise<void> {
+  async returnLateCharge(attempt: PaidOrder): Promise<void> {
     await this.holdCharge(attempt);
-    await this.refund({ ...attempt, credit_used_cents: 0, payment_ref });
+    await this.settle({ ...attempt, credit_used_cents: 0 }, 'refunded');
   }
 
-  async payOut({ id, seller_id, charged_cents, credit_used_cents }: PaidOrder): Promise<void> {
-    const amount_cents = charged_cents + credit_used_cents;
-    await this.ledger.move(id, 'settlement', HELD, [owedTo(seller_id), amount_cents]);
-    await this.transfers.owe({ order_id: id, kind: 'payout', user_id: seller_id, amount_cents }, this.clock.now());
+  /** Sends a final order's whole total where the rules say. */
+  async settle(order: PaidOrder, status: FinalStatus): Promise<void> {
+    const { id: order_id, buyer_id, seller_id, payment_ref } = order;
+    const { to_seller_cents, to_card_cents, to_credit_cents } = settlementOf(order, status);
+    const transfer: NewTransfer =
+      to_seller_cents > 0
+        ? { order_id, kind: 'payout', user_id: seller_id, amount_cents: to_seller_cents }
+        : { order_id, kind: 'refund', user_id: buyer_id, amount_cents: to_card_cents, payment_ref };
+    const owed = owedTo(transfer.user_id);
+    await this.ledger.move(order_id, 'settlement', HELD, [owed, transfer.amount_cents], [creditOf(buyer_id), to_credit_cents]);
+    if (transfer.amount_cents > 0) await this.transfers.owe(transfer, this.clock.now());
   }
 
-  /** The card part goes back to the card, and the credit part to credit. */
-  async refund({ id, buyer_id, charged_cents, credit_used_cents, payment_ref }: Omit<PaidOrder, 'seller_id'>): Promise<void> {
-    await this.ledger.move(id, 'settlement', HELD, [owedTo(buyer_id), charged_cents], [creditOf(buyer_id), credit_used_cents]);
-    if (charged_cents === 0) return;
-    await this.transfers.owe({ order_id: id, kind: 'refund', user_id: buyer_id, amount_cents: charged_cents, payment_ref }, this.clock.now());
+  payOut(order: PaidOrder): Promise<void> {
+    return this.settle(order, 'completed');
   }
 
-  credit({ id, buyer_id, charged_cents, credit_used_cents }: Payment): Promise<void> {
-    return this.ledger.move(id, 'settlement', HELD, [creditOf(buyer_id), charged_cents + credit_used_cents]);
+  refund(order: PaidOrder): Promise<void> {
+    return this.settle(order, 'refunded');
+  }
+
+  credit(order: PaidOrder): Promise<void> {
+    return this.settle(order, 'credited');
   }
 }

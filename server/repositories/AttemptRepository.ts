@@ -1,0 +1,55 @@
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import type { Database } from '../database/Database';
+import { paymentAttempts as attempts } from '../database/schema/money';
+
+export type Attempt = typeof attempts.$inferSelect;
+export type AttemptValues = typeof attempts.$inferInsert;
+
+export class AttemptRepository {
+  constructor(private readonly database: Database) {}
+
+  async add(values: AttemptValues): Promise<Attempt> {
+    const [row] = await this.database.sql.insert(attempts).values(values).returning();
+    return row!;
+  }
+
+  async find(id: string): Promise<Attempt | undefined> {
+    const [row] = await this.database.sql.select().from(attempts).where(eq(attempts.id, id));
+    return row;
+  }
+
+  /** Nothing can follow a live or a paid attempt, which settles a tie in time. */
+  async latest(listingId: string, buyerId: string): Promise<Attempt | undefined> {
+    const [row] = await this.database.sql
+      .select()
+      .from(attempts)
+      .where(and(eq(attempts.listing_id, listingId), eq(attempts.buyer_id, buyerId)))
+      .orderBy(sql`${attempts.status} in ('live', 'paid') desc`, desc(attempts.created_at))
+      .limit(1);
+    return row;
+  }
+
+  /** Needs the listing's row lock. */
+  async change(attempt: Attempt, values: Partial<Attempt>): Promise<Attempt> {
+    await this.database.sql.update(attempts).set(values).where(eq(attempts.id, attempt.id));
+    return { ...attempt, ...values };
+  }
+
+  /** Takes due attempts and books their next check: the older the later, but within a minute while one holds a pair. */
+  takeDue(dueBy: Date, now: Date, limit: number): Promise<Attempt[]> {
+    const at = sql`${now.toISOString()}::timestamptz`;
+    const longest = sql`case ${attempts.status} when 'live' then interval '1 minute' else interval '6 hours' end`;
+    const due = this.database.sql
+      .select({ id: attempts.id })
+      .from(attempts)
+      .where(lte(attempts.check_at, dueBy))
+      .orderBy(attempts.check_at)
+      .limit(limit)
+      .for('update', { skipLocked: true });
+    return this.database.sql
+      .update(attempts)
+      .set({ check_at: sql`${at} + least(greatest((${at} - ${attempts.tried_at}) / 4, interval '2 seconds'), ${longest})` })
+      .where(sql`${attempts.id} = any(array(${due}))`)
+      .returning();
+  }
+}

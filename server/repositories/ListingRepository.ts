@@ -1,0 +1,60 @@
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import type { Database } from '../database/Database';
+import { listings } from '../database/schema/listings';
+import { offers } from '../database/schema/offers';
+
+export type StoredListing = typeof listings.$inferSelect;
+export type ListingValues = typeof listings.$inferInsert;
+
+/** Listing rows as they are stored. A listing's row lock guards its offers, attempts and order too. */
+export class ListingRepository {
+  constructor(
+    private readonly database: Database,
+    private readonly onChange: () => void
+  ) {}
+
+  async add(values: ListingValues): Promise<string> {
+    const [row] = await this.database.sql.insert(listings).values(values).returning({ id: listings.id });
+    this.onChange();
+    return row!.id;
+  }
+
+  async find(id: string): Promise<StoredListing | undefined> {
+    const [row] = await this.database.sql.select().from(listings).where(eq(listings.id, id));
+    return row;
+  }
+
+  async lock(id: string): Promise<StoredListing | undefined> {
+    const [row] = await this.database.sql.select().from(listings).where(eq(listings.id, id)).for('no key update');
+    return row;
+  }
+
+  async change(id: string, values: Partial<ListingValues>): Promise<void> {
+    await this.database.sql.update(listings).set(values).where(eq(listings.id, id));
+    this.onChange();
+  }
+
+  setStatus(id: string, status: 'active' | 'sold' | 'removed'): Promise<void> {
+    return this.change(id, { status, reserved_by: null, paying: false });
+  }
+
+  reserve(id: string, buyerId: string, { paying }: { paying: boolean }): Promise<void> {
+    return this.change(id, { status: 'reserved', reserved_by: buyerId, paying });
+  }
+
+  /** The pairs that the user is selling, holds, or has an open offer on. */
+  async inPlayFor(userId: string): Promise<string[]> {
+    const selling = and(eq(listings.seller_id, userId), inArray(listings.status, ['active', 'reserved']));
+    const rows = await this.database.sql
+      .select({ id: listings.id })
+      .from(listings)
+      .where(or(selling, eq(listings.reserved_by, userId)))
+      .union(
+        this.database.sql
+          .select({ id: offers.listing_id })
+          .from(offers)
+          .where(and(eq(offers.buyer_id, userId), sql`${offers.due_at} is not null`))
+      );
+    return rows.map(({ id }) => id).sort();
+  }
+}

@@ -1,0 +1,67 @@
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import type { Person } from '@outgrown/rules/api/common';
+import type { ListingStatus } from '@outgrown/rules/states';
+import type { Database } from '../database/Database';
+import { keyset } from '../database/keyset';
+import { users } from '../database/schema/accounts';
+import { saves } from '../database/schema/alerts';
+import { listings } from '../database/schema/listings';
+import { offers } from '../database/schema/offers';
+import { orders } from '../database/schema/orders';
+import { type Page, type PageRequest, toPage } from '../utils/paging';
+import type { StoredListing } from './ListingRepository';
+import type { StoredOffer } from './OfferRepository';
+import { personColumns } from './personColumns';
+
+export interface ListingView {
+  listing: StoredListing;
+  seller: Person;
+  saved: boolean;
+  offer: Pick<StoredOffer, 'id' | 'status' | 'from_role' | 'amount_cents' | 'expires_at'> | null;
+  order_id: string | null;
+  pending_offers: number;
+  /** An offer's deadline has come and is not applied yet. */
+  overdue: boolean;
+}
+
+/** Listings joined with the viewer's own part in them. */
+export class ListingViews {
+  constructor(private readonly database: Database) {}
+
+  async one(id: string, viewerId: string, now: Date): Promise<ListingView | undefined> {
+    const [view] = await this.select(viewerId, now).where(eq(listings.id, id));
+    return view;
+  }
+
+  async ofSeller(sellerId: string, status: ListingStatus | undefined, page: PageRequest, now: Date): Promise<Page<ListingView>> {
+    const { after, order, limit } = keyset(listings.created_at, listings.id, page);
+    const views = await this.select(sellerId, now)
+      .where(and(eq(listings.seller_id, sellerId), status && eq(listings.status, status), after))
+      .orderBy(...order)
+      .limit(limit);
+    return toPage(views, page, ({ listing }) => ({ at: listing.created_at, id: listing.id }));
+  }
+
+  private select(viewerId: string, now: Date) {
+    const { id, status, from_role, amount_cents, expires_at } = offers;
+    const selling = eq(listings.seller_id, viewerId);
+    const openOffers = sql`from offers o where o.listing_id = ${listings.id} and o.due_at is not null`;
+    // The seller's standing is the offer of the buyer who holds the pair.
+    const buyer = sql`case when ${selling} then ${listings.reserved_by} else ${viewerId}::uuid end`;
+    return this.database.sql
+      .select({
+        listing: listings,
+        seller: personColumns(users),
+        saved: sql<boolean>`${saves.user_id} is not null`,
+        offer: { id, status, from_role, amount_cents, expires_at },
+        order_id: orders.id,
+        pending_offers: sql<number>`case when ${selling} then (select count(*) ${openOffers} and o.status = 'pending') else 0 end`,
+        overdue: sql<boolean>`exists (select ${openOffers} and o.due_at <= ${now.toISOString()})`,
+      })
+      .from(listings)
+      .innerJoin(users, eq(users.id, listings.seller_id))
+      .leftJoin(saves, and(eq(saves.listing_id, listings.id), eq(saves.user_id, viewerId)))
+      .leftJoin(offers, and(eq(offers.listing_id, listings.id), eq(offers.buyer_id, buyer), isNotNull(offers.due_at)))
+      .leftJoin(orders, and(eq(orders.listing_id, listings.id), or(selling, eq(orders.buyer_id, viewerId))));
+  }
+}

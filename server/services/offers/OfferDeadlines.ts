@@ -1,0 +1,73 @@
+import type { Transactions } from '../../database/Database';
+import type { ListingRepository, StoredListing } from '../../repositories/ListingRepository';
+import type { OfferRepository, StoredOffer } from '../../repositories/OfferRepository';
+import type { Clock } from '../../utils/Clock';
+import { drain } from '../../utils/drain';
+import { notFound } from '../../utils/Refusal';
+import type { OfferEndings } from './OfferEndings';
+import type { OfferNews } from './OfferNews';
+
+/** A pair with its deadlines applied up to `now`. */
+export interface CurrentPair {
+  listing: StoredListing;
+  /** The open offer of the buyer who was asked about. */
+  offer: StoredOffer | undefined;
+  now: Date;
+}
+
+/** Every command and read comes through here first, so its result is the same however late the background pass runs. */
+export class OfferDeadlines {
+  constructor(
+    private readonly transactions: Transactions,
+    private readonly pairs: ListingRepository,
+    private readonly offers: OfferRepository,
+    private readonly endings: OfferEndings,
+    private readonly news: OfferNews,
+    private readonly clock: Clock
+  ) {}
+
+  /** Holds the pair until the caller's transaction ends. */
+  async lockPair(listingId: string, buyerId?: string): Promise<CurrentPair> {
+    const { due, ...pair } = await this.survey(await this.pairs.lock(listingId), buyerId);
+    if (due.length === 0) return pair;
+    const { listing, now } = pair;
+    if (due.some(offer => offer.status === 'pending')) await this.endings.expireUnanswered(listing, now);
+    const reservation = due.find(offer => offer.status === 'accepted');
+    if (reservation) await this.remindOrLapse(listing, reservation, now);
+    return this.lockPair(listingId, buyerId);
+  }
+
+  /** For a read: takes the lock only if something is due. */
+  async readPair(listingId: string, buyerId: string): Promise<CurrentPair> {
+    const { due, ...pair } = await this.survey(await this.pairs.find(listingId), buyerId);
+    return due.length === 0 ? pair : this.applyTo(listingId, buyerId);
+  }
+
+  applyTo(listingId: string, buyerId?: string): Promise<CurrentPair> {
+    return this.transactions.run(() => this.lockPair(listingId, buyerId));
+  }
+
+  /** Everyone's, or those of one person. Call it outside a transaction. */
+  applyDue(userId?: string): Promise<void> {
+    const dueBy = this.clock.now();
+    return drain(
+      limit => this.offers.pairsDue(dueBy, limit, userId),
+      listingId => this.applyTo(listingId)
+    );
+  }
+
+  private async survey(listing: StoredListing | undefined, buyerId: string | undefined): Promise<CurrentPair & { due: StoredOffer[] }> {
+    if (!listing) throw notFound('pair');
+    const now = this.clock.now();
+    const offers = await this.offers.dueOrFrom(listing.id, now, buyerId);
+    const due = offers.filter(offer => offer.due_at! <= now && !(offer.status === 'accepted' && listing.paying));
+    return { listing, now, due, offer: offers.find(offer => offer.buyer_id === buyerId) };
+  }
+
+  private async remindOrLapse(listing: StoredListing, reservation: StoredOffer, now: Date): Promise<void> {
+    const { id, expires_at } = reservation;
+    if (expires_at <= now) return this.endings.end(listing, reservation, { status: 'expired', end_reason: 'unpaid', ended_at: expires_at });
+    await this.offers.change(id, { due_at: expires_at });
+    await this.news.remind(listing, reservation);
+  }
+}
