@@ -17,8 +17,9 @@ import type { OfferDeadlines } from '../offers/OfferDeadlines';
 import type { OfferEndings } from '../offers/OfferEndings';
 import { noLongerAvailable } from './listingRefusals';
 
+const ALERT_TERMS = ['size_system', 'size_value', 'width', 'brand_key'] as const;
 /** What an offer was made on, besides the price. */
-const OFFER_TERMS = ['size_system', 'size_value', 'width', 'brand_key', 'condition', 'shipping_cents'] as const;
+const OFFER_TERMS = [...ALERT_TERMS, 'condition', 'shipping_cents'] as const;
 
 function checkWhole({ auto_accept_cents = null, auto_decline_below_cents = null, ...pair }: NewListing): void {
   const problems = { size_value: sizeProblem(pair), ...thresholdProblems(pair.price_cents, { auto_accept_cents, auto_decline_below_cents }) };
@@ -58,10 +59,14 @@ export class ListingEditor {
       if (isDeepStrictEqual(before, after)) return;
       checkWhole(after);
       if (change.photo_ids) await this.others.photos.attach(sellerId, 'listing', change.photo_ids);
-      await this.pairs.change(id, { ...values, version: before.version + 1, updated_at: this.clock.now() });
+      const differs = (term: keyof StoredListing): boolean => after[term] !== before[term];
+      // A corrected size finds the parents who wait for it; no one hears of a pair twice.
+      const alerts_pending = before.alerts_pending || ALERT_TERMS.some(differs);
+      await this.pairs.change(id, { ...values, alerts_pending, version: before.version + 1, updated_at: this.clock.now() });
+      if (alerts_pending) this.others.sizeMatching.wake();
 
-      const repriced = after.price_cents !== before.price_cents;
-      if (OFFER_TERMS.some(term => after[term] !== before[term])) await this.endings.expirePending(after, 'pair_changed');
+      const repriced = differs('price_cents');
+      if (OFFER_TERMS.some(differs)) await this.endings.expirePending(after, 'pair_changed');
       else if (repriced) await this.endings.expirePending(after, 'price_changed', { keep: offerBounds(after.price_cents) });
       if (repriced) await this.tellSavers(after, before.price_cents);
     });
