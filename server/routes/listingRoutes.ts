@@ -14,10 +14,14 @@ export function addListingRoutes(api: Api, { listingEditor: editor, listingReade
     reader.read(params.id, userId)
   );
 
-  api.patch('/listings/:id', { schema: { summary: 'Edit an active pair', body: listingChange, ...one } }, async ({ userId, params, body }) => {
-    await editor.edit(params.id, userId, body);
-    return reader.readOwn(params.id, userId);
-  });
+  api.patch(
+    '/listings/:id',
+    { schema: { summary: 'Edit an active pair', body: listingChange, ...one } },
+    async ({ userId, params, body }) => {
+      await editor.edit(params.id, userId, body);
+      return reader.readOwn(params.id, userId);
+    }
+  );
 
   api.delete('/listings/:id', { schema: { summary: 'Remove an active pair', params: idParams } }, async ({ userId, params }, reply) => {
     await editor.remove(params.id, userId);

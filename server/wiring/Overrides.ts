@@ -1,3 +1,4 @@
+import type { PaymentService } from '../services/payment/PaymentService';
 import type { PushSender } from '../services/push/PushSender';
 import type { Clock } from '../utils/Clock';
 
@@ -5,4 +6,5 @@ import type { Clock } from '../utils/Clock';
 export interface Overrides {
   clock?: Clock;
   push?: (local: PushSender) => PushSender;
+  payment?: (local: PaymentService) => PaymentService;
 }

@@ -332,6 +332,7 @@ CREATE INDEX "offers_due" ON "offers" USING btree ("due_at") WHERE "offers"."due
 CREATE INDEX "offers_due_on_pair" ON "offers" USING btree ("listing_id","due_at") WHERE "offers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "offers_open_to_buy" ON "offers" USING btree ("buyer_id","created_at","id") WHERE "offers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "offers_open_to_sell" ON "offers" USING btree ("seller_id","created_at","id") WHERE "offers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_accepted_unpaid" ON "offers" USING btree ("buyer_id") WHERE "offers"."accepted_at" is not null and "offers"."order_id" is null;--> statement-breakpoint
 CREATE INDEX "offers_listing_id_buyer_id_created_at_index" ON "offers" USING btree ("listing_id","buyer_id","created_at");--> statement-breakpoint
 CREATE INDEX "offers_buyer_id_created_at_id_index" ON "offers" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "offers_seller_id_created_at_id_index" ON "offers" USING btree ("seller_id","created_at","id");--> statement-breakpoint

@@ -25,7 +25,10 @@ export class AttemptOutcomes {
     const { id, listing_id, buyer_id, offer_id, item_cents, shipping_cents, credit_used_cents, charged_cents, ship_to } = attempt;
     const { seller_id, title } = listing;
     const amounts = { item_cents, shipping_cents, credit_used_cents, charged_cents };
-    await this.orders.open({ id, listing_id, buyer_id, seller_id, listing: describePair(listing), ...amounts, payment_ref, ship_to }, this.clock.now());
+    await this.orders.open(
+      { id, listing_id, buyer_id, seller_id, listing: describePair(listing), ...amounts, payment_ref, ship_to },
+      this.clock.now()
+    );
     await this.escrow.holdCharge(attempt);
     await this.pairs.setStatus(listing_id, 'sold');
     if (offer_id) await this.endings.markPaid(listing, offer_id, id);

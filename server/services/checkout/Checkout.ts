@@ -20,7 +20,11 @@ const FAILED = 'Your payment didn’t go through. If it still shows on your card
 function resultOf({ id, status, message, created_at: started_at }: Attempt): Result {
   if (status === 'paid') return { status, order_id: id, message: null, started_at };
   if (status === 'declined') return { status, order_id: null, message: message ?? 'Your payment was declined.', started_at };
-  return { order_id: null, started_at, ...(status === 'live' ? { status: 'pending', message: PENDING } : { status: 'failed', message: FAILED }) };
+  return {
+    order_id: null,
+    started_at,
+    ...(status === 'live' ? { status: 'pending', message: PENDING } : { status: 'failed', message: FAILED }),
+  };
 }
 
 /** Commits an attempt that holds the pair and the credit, then charges outside any transaction, then commits the order. */
@@ -69,7 +73,14 @@ export class Checkout {
     if (seen.charged_cents !== position.terms.charged_cents)
       throw wrongState('quote_changed', 'The total has changed. You have not been charged. Please check it again.');
 
-    const attempt = await this.attempts.add({ ...position.terms, ...sending, listing_id: listing.id, buyer_id, status: 'live', created_at: now });
+    const attempt = await this.attempts.add({
+      ...position.terms,
+      ...sending,
+      listing_id: listing.id,
+      buyer_id,
+      status: 'live',
+      created_at: now,
+    });
     await this.escrow.holdCredit(attempt);
     if (attempt.charged_cents === 0) return { orderId: (await this.outcomes.sell(listing, attempt, null)).id, repeat: false };
     await this.pairs.reserve(listing.id, buyer_id, { paying: true });

@@ -22,7 +22,10 @@ const ALERT_TERMS = ['size_system', 'size_value', 'width', 'brand_key'] as const
 const OFFER_TERMS = [...ALERT_TERMS, 'condition', 'shipping_cents'] as const;
 
 function checkWhole({ auto_accept_cents = null, auto_decline_below_cents = null, ...pair }: NewListing): void {
-  const problems = { size_value: sizeProblem(pair), ...thresholdProblems(pair.price_cents, { auto_accept_cents, auto_decline_below_cents }) };
+  const problems = {
+    size_value: sizeProblem(pair),
+    ...thresholdProblems(pair.price_cents, { auto_accept_cents, auto_decline_below_cents }),
+  };
   for (const [field, problem] of Object.entries(problems)) if (problem) throw badField(field, problem);
 }
 

@@ -32,7 +32,12 @@ export class OfferEndings {
     await this.news.announceFreed(listing, offer, await this.offers.lostTo(offer));
   }
 
-  async expirePending(listing: StoredListing, reason: EndReason, { keep, causedBy }: Exceptions = {}, at = this.clock.now()): Promise<void> {
+  async expirePending(
+    listing: StoredListing,
+    reason: EndReason,
+    { keep, causedBy }: Exceptions = {},
+    at = this.clock.now()
+  ): Promise<void> {
     await this.news.announce(listing, await this.offers.expirePending(listing.id, reason, at, keep), causedBy);
   }
 
