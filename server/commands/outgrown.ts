@@ -28,6 +28,26 @@ program
     await (await import('./serve')).serve(settings);
   });
 
+const support = program.command('support').description('choose who decides claims; /support shows a signed-in user their account id');
+support
+  .command('grant <account-id>')
+  .description('make an account a support agent')
+  .action((accountId: string) => perform({ name: 'support', accountId: accountId.trim(), grant: true }));
+support
+  .command('revoke <account-id>')
+  .description('make an agent an ordinary account again')
+  .action((accountId: string) => perform({ name: 'support', accountId: accountId.trim(), grant: false }));
+
+program
+  .command('reset-link <email>')
+  .description('print a password reset link that works once, for an hour')
+  .action((email: string) => perform({ name: 'reset-link', email }));
+
+program
+  .command('audit')
+  .description('check that pairs, orders and money add up; exits 1 if not')
+  .action(() => perform({ name: 'audit' }));
+
 program
   .command('backup <file>')
   .description('write all records and photos to one file')

@@ -39,13 +39,13 @@ function stopRequested(logger: Logger): Promise<void> {
 
 /** Serves until SIGTERM or SIGINT. */
 export async function serve(settings: Settings, { overrides, prepare }: ServeOptions = {}): Promise<void> {
-  refuseTestPaymentsInPublic(settings);
   const logger = createLogger(settings.logLevel);
   const stop = stopRequested(logger);
   const database = await openDatabase(settings, logger);
   const marketplace = new Marketplace(database, settings, logger, overrides);
   let closeControl: (() => Promise<void>) | undefined;
   try {
+    if (!marketplace.services.payments.movesRealMoney) refuseTestPaymentsInPublic(settings);
     await marketplace.listen();
     if (!settings.databaseUrl)
       closeControl = await listenForTasks(settings.dataDir, (task, output) => performTask(marketplace.services, task, output));

@@ -16,6 +16,10 @@ export class Metrics {
     registers: [this.registry],
   });
   private readonly databaseUp = this.gauge('database_up', '1 if the database answered this scrape');
+  private readonly owed = this.gauge('owed_cents', 'Money that the provider has not yet confirmed as sent', ['kind']);
+  private readonly openClaims = this.gauge('open_claims', 'Claims that wait for support');
+  private readonly oldestClaim = this.gauge('oldest_open_claim_seconds', 'Age of the oldest open claim, or 0');
+  private readonly oldestPayment = this.gauge('oldest_pending_payment_seconds', 'Age of the oldest payment with no result yet, or 0');
 
   constructor(
     private readonly repository: HealthRepository,
@@ -36,12 +40,17 @@ export class Metrics {
   }
 
   async scrape(): Promise<string> {
-    this.databaseUp.set(
-      await this.repository.ping().then(
-        () => 1,
-        () => 0
-      )
-    );
+    // With the database away, the figures from it stay as they were last read.
+    const backlog = await this.repository.backlog().catch(() => undefined);
+    const secondsSince = (time: string | null): number => (time ? (this.clock.now().getTime() - new Date(time).getTime()) / 1000 : 0);
+    this.databaseUp.set(backlog ? 1 : 0);
+    if (backlog) {
+      this.owed.set({ kind: 'refund' }, backlog.refund_cents);
+      this.owed.set({ kind: 'payout' }, backlog.payout_cents);
+      this.openClaims.set(backlog.open_claims);
+      this.oldestClaim.set(secondsSince(backlog.oldest_claim_at));
+      this.oldestPayment.set(secondsSince(backlog.oldest_payment_at));
+    }
     return this.registry.metrics();
   }
 
