@@ -19,6 +19,10 @@ export interface Settings {
   trustProxy: false | number | string[];
   allowTestPayments: boolean;
   rateLimitFactor: number;
+  /** The phone apps that /.well-known vouches for. */
+  appId: string;
+  appleTeamId: string | undefined;
+  androidFingerprints: string[];
   metricsToken: string | undefined;
   logLevel: string;
   /** The Expo server's sign-in return address. Only the `phone` script sets it; no variable does. */
@@ -58,6 +62,23 @@ const variables = z.object({
   TRUST_PROXY: trustProxy.default(false),
   ALLOW_TEST_PAYMENTS: z.stringbool('must be 1 or 0').default(false),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an id such as org.example.shoes')
+    .default('app.outgrown'),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform(text => text.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      prints => prints.every(print => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(print)),
+      'must be SHA-256 fingerprints such as AB:CD:..., with commas between'
+    )
+    .default([]),
   METRICS_TOKEN: z
     .string()
     .regex(/^\S{16,512}$/, 'must have 16 characters or more, and no spaces')
@@ -86,6 +107,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustProxy: values.TRUST_PROXY,
     allowTestPayments: values.ALLOW_TEST_PAYMENTS,
     rateLimitFactor: values.RATE_LIMIT_FACTOR,
+    appId: values.APP_ID,
+    appleTeamId: values.APPLE_TEAM_ID,
+    androidFingerprints: values.ANDROID_CERT_SHA256,
     metricsToken: values.METRICS_TOKEN,
     logLevel: values.LOG_LEVEL,
   };

@@ -10,6 +10,8 @@ export interface StoredTable {
 export type Sequences = Record<string, string>;
 
 const BATCH_ROWS = 1000;
+/** Holds live events for the seconds that they take to reach other servers. */
+const IN_TRANSIT = 'socket_io_attachments';
 
 /** Reads the tables from the catalogue, so that a new one cannot be left out of a backup. Call it inside one transaction. */
 export class BackupRepository {
@@ -23,7 +25,7 @@ export class BackupRepository {
     const { rows } = await this.database.sql.execute<{ name: string; columns: string[] }>(sql`
       select c.relname::text as name, array_agg(a.attname::text order by a.attnum) as columns
       from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
-      where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' and c.relpersistence = 'p'
+      where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' and c.relname <> ${IN_TRANSIT}
       group by c.relname order by c.relname`);
     return rows;
   }
