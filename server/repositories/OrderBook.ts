@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, lte, notInArray, or, type SQL } from 'drizzle-orm';
 import { daysAfter, FINAL_STATUSES, ORDER_DAYS } from '@outgrown/rules/orders';
 import type { Carrier } from '@outgrown/rules/tracking';
 import type { Database } from '../database/Database';
@@ -67,12 +67,11 @@ export class OrderBook {
       .limit(limit);
   }
 
-  /** Orders sent under this number that no one has marked delivered. */
-  inTransit(carrier: Carrier, tracking: string): Promise<StoredOrder[]> {
+  sentUnder(carrier: Carrier, tracking: string): Promise<StoredOrder[]> {
     return this.database.sql
       .select()
       .from(orders)
-      .where(and(eq(orders.tracking, tracking), eq(orders.carrier, carrier), isNull(orders.delivered_at), isNull(orders.closed_at)));
+      .where(and(eq(orders.tracking, tracking), eq(orders.carrier, carrier)));
   }
 
   async anyUnfinished(userId: string): Promise<boolean> {

@@ -5,6 +5,7 @@ import type { OrderRole } from '@outgrown/rules/api/orders';
 import type { Database } from '../database/Database';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
+import { transfers } from '../database/schema/money';
 import { claims, orders, reviews } from '../database/schema/orders';
 import { type Page, type PageRequest, toPage } from '../utils/paging';
 import { involves, type StoredOrder } from './OrderBook';
@@ -65,12 +66,13 @@ export class OrderViews {
         claim: claims,
         stars: reviews.stars,
         payout_account_id: sellers.payout_account_id,
-        transfer_status: sql<null>`null`,
+        transfer_status: transfers.status,
       })
       .from(orders)
       .innerJoin(buyers, eq(buyers.id, orders.buyer_id))
       .innerJoin(sellers, eq(sellers.id, orders.seller_id))
       .leftJoin(claims, eq(claims.order_id, orders.id))
-      .leftJoin(reviews, eq(reviews.order_id, orders.id));
+      .leftJoin(reviews, eq(reviews.order_id, orders.id))
+      .leftJoin(transfers, eq(transfers.order_id, orders.id));
   }
 }
