@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readSizeChoice, SORTS } from '../filters';
 import { LIMITS } from '../limits';
 import { CONDITIONS, SHOE_TYPES, WIDTHS } from '../listing';
-import { SIZE_SYSTEMS, sizeProblem } from '../sizes';
+import { SIZE_SYSTEMS } from '../sizes';
 import { lengthProblem } from '../text';
 import { cents, pageOf, pageQuery, rule, sizeFields } from './common';
 import { brand, pairCard } from './listings';
@@ -114,27 +114,11 @@ export const browsePage = pageOf(pairCard).extend({
   ways_out: z.array(wayOut).optional(),
 });
 
-export const priceGuideQuery = z
-  .object({
-    brand: brand.optional(),
-    size_system: sizeFields.size_system,
-    size_value: z.coerce.number(),
-    condition: z.enum(CONDITIONS).optional(),
-  })
-  .superRefine(rule(sizeProblem, 'size_value'));
+export const priceGuideQuery = z.object({ brand, size_system: sizeFields.size_system, condition: z.enum(CONDITIONS) });
 
-/** What similar pairs on sale ask: the middle half runs from `low_cents` to `high_cents`. Null if there are too few to say. */
+/** What comparable pairs sold for: the middle half runs from `low_cents` to `high_cents`. Null if there are too few sales to say. */
 export const priceGuide = z.object({
-  guide: z
-    .object({
-      count: z.int(),
-      low_cents: cents,
-      median_cents: cents,
-      high_cents: cents,
-      same_brand: z.boolean(),
-      same_condition: z.boolean(),
-    })
-    .nullable(),
+  guide: z.object({ count: z.int(), low_cents: cents, median_cents: cents, high_cents: cents }).nullable(),
 });
 
 export type BrowseQuery = z.output<typeof browseQuery>;

@@ -12,7 +12,7 @@ export async function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Ser
 
   api.get(
     '/price-guide',
-    { schema: { summary: 'What similar pairs are listed at', querystring: priceGuideQuery, response: { 200: priceGuide } } },
+    { schema: { summary: 'What comparable pairs sold for', querystring: priceGuideQuery, response: { 200: priceGuide } } },
     request => priceGuidance.guideFor(request.query)
   );
 }

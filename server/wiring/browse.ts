@@ -1,4 +1,5 @@
 import { PairFeedRepository } from '../repositories/PairFeedRepository';
+import { SalePriceRepository } from '../repositories/SalePriceRepository';
 import { Browsing } from '../services/browse/Browsing';
 import { IndexFollower } from '../services/browse/IndexFollower';
 import { PriceGuidance } from '../services/browse/PriceGuidance';
@@ -19,7 +20,7 @@ export function wireBrowse({ database, background, onStart }: Core, _earlier: Ac
 
   return {
     browsing: new Browsing(follower),
-    priceGuidance: new PriceGuidance(follower),
+    priceGuidance: new PriceGuidance(new SalePriceRepository(database)),
     listingsChanged: () => database.afterCommit(() => follower.noteWrite()),
   };
 }

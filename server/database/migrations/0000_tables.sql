@@ -319,6 +319,7 @@ CREATE INDEX "size_alerts_size_system_size_value_user_id_index" ON "size_alerts"
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_changed_xid_index" ON "listings" USING btree ("changed_xid");--> statement-breakpoint
+CREATE INDEX "comparable_sales" ON "listings" USING btree ("brand_key","size_system","condition","updated_at") WHERE "listings"."status" = 'sold';--> statement-breakpoint
 CREATE INDEX "listings_created_at_index" ON "listings" USING btree ("created_at") WHERE "listings"."alerts_pending";--> statement-breakpoint
 CREATE INDEX "listings_reserved_by_index" ON "listings" USING btree ("reserved_by") WHERE "listings"."reserved_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_attempt" ON "payment_attempts" USING btree ("listing_id") WHERE "payment_attempts"."status" = 'live';--> statement-breakpoint

@@ -41,6 +41,9 @@ export const listings = pgTable(
   t => [
     index().on(t.seller_id, t.created_at, t.id),
     index().on(t.changed_xid),
+    index('comparable_sales')
+      .on(t.brand_key, t.size_system, t.condition, t.updated_at)
+      .where(sql`${t.status} = 'sold'`),
     index()
       .on(t.created_at)
       .where(sql`${t.alerts_pending}`),

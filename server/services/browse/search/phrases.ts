@@ -1,6 +1,6 @@
-import type { SizeSystem, Rung } from '@outgrown/rules/sizes';
-import { LADDER } from '@outgrown/rules/sizes';
 import { readAmount } from '@outgrown/rules/money';
+import { sizesAbout } from '@outgrown/rules/sizeFinder';
+import { LADDER, type Rung, type SizeSystem } from '@outgrown/rules/sizes';
 
 /** What a phrase of a search means, when it is more than words. */
 export type Meaning =
@@ -48,11 +48,7 @@ function inGroup(value: number, group: string): Rung[] {
   return little.length > 0 ? little : numbered(value);
 }
 
-/** The chart skips some numbers, so one that falls in a gap gives the size on each side. */
-function converted(value: number, region: 'eu' | 'uk'): Rung[] {
-  const exact = LADDER.filter(rung => rung[region] === value);
-  return exact.length > 0 ? exact : LADDER.filter(rung => Math.abs(rung[region] - value) <= 0.5);
-}
+const converted = (value: number, region: 'eu' | 'uk'): Rung[] => sizesAbout(region, value).sizes ?? [];
 
 const size = (rungs: Rung[], wide?: string): Meaning => ({ kind: 'size', rungs, wide: !!wide });
 const byRegion: Phrase['read'] = parts => size(converted(valueOf(parts), /uk/i.test(parts.region!) ? 'uk' : 'eu'), parts.wide);
