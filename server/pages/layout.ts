@@ -16,14 +16,14 @@ form { display: grid; gap: 16px; padding: 16px; border-radius: 8px; background: 
 label { display: block; margin-bottom: 4px; font-size: 0.875rem; font-weight: 600; }
 input, button, .button { width: 100%; min-height: 48px; padding: 8px 16px; border-radius: 8px; font: inherit; }
 input { border: 1px solid #8A8A8A; background: var(--card); color: inherit; }
-input[aria-invalid] { border: 2px solid var(--error); }
+input[aria-invalid] { border: 2px solid var(--error); outline-color: var(--error); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 1px; }
 .hint, .problem { margin: 4px 0 0; font-size: 0.875rem; color: var(--quiet); }
 .problem { color: var(--error); }
 .banner { margin: 0 0 16px; padding: 12px 16px; border-radius: 8px; background: var(--error-wash); color: var(--error); }
 button { border: 0; background: var(--primary); color: var(--on-primary); font-weight: 600; cursor: pointer; }
 a { display: flex; align-items: center; justify-content: center; min-height: 44px; margin-top: 8px; color: var(--primary); font-weight: 600; text-align: center; text-decoration: none; }
-a.button { margin-top: 16px; border: 1px solid var(--primary); }
+a.button { margin-top: 16px; font-weight: 600; border: 1px solid var(--primary); }
 a:active, button:active { opacity: 0.7; }
 `);
 

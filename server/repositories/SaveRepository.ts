@@ -10,6 +10,9 @@ import { cardColumns } from './cardColumns';
 
 export type Card = z.output<typeof pairCard>;
 
+/** A removed pair has nothing left to show. */
+const shownTo = (userId: string) => and(eq(saves.user_id, userId), ne(listings.status, 'removed'));
+
 export class SaveRepository {
   constructor(private readonly database: Database) {}
 
@@ -18,20 +21,20 @@ export class SaveRepository {
     return row;
   }
 
-  /** Newest save first. A removed pair has nothing left to show. */
+  /** Newest save first. */
   page(userId: string, page: PageRequest): Promise<(Card & { saved_at: Date })[]> {
     const { after, order, limit } = keyset(saves.created_at, saves.listing_id, page);
     return this.database.sql
       .select({ ...cardColumns, saved_at: saves.created_at })
       .from(saves)
       .innerJoin(listings, eq(listings.id, saves.listing_id))
-      .where(and(eq(saves.user_id, userId), ne(listings.status, 'removed'), after))
+      .where(and(shownTo(userId), after))
       .orderBy(...order)
       .limit(limit);
   }
 
   async idsOf(userId: string): Promise<string[]> {
-    const rows = await this.database.sql.select({ id: saves.listing_id }).from(saves).where(eq(saves.user_id, userId));
+    const rows = await this.database.sql.select({ id: saves.listing_id }).from(saves).innerJoin(listings, eq(listings.id, saves.listing_id)).where(shownTo(userId));
     return rows.map(row => row.id);
   }
 
