@@ -12,6 +12,8 @@ export const meChange = z
   .object({ display_name: z.string().overwrite(tidy).superRefine(rule(displayNameProblem)), avatar_id: id.nullable() })
   .partial();
 
+export const deletionQuery = z.object({ forfeit_credit: z.enum(['true', 'false']).optional() });
+
 export const sessionRequest = z.object({
   code: z.string(),
   code_verifier: z.string(),

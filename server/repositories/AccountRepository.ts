@@ -4,6 +4,7 @@ import type { me } from '@outgrown/rules/api/accounts';
 import type { Database } from '../database/Database';
 import { addresses, identities, users } from '../database/schema/accounts';
 import { notifications, saves, sizeAlerts } from '../database/schema/alerts';
+import { listings } from '../database/schema/listings';
 import { personColumns } from './personColumns';
 
 export type Profile = z.output<typeof me>;
@@ -43,6 +44,8 @@ export class AccountRepository {
   async erase({ id, auth_subject }: Account, display_name: string, deleted_at: Date): Promise<void> {
     const { sql } = this.database;
     for (const table of [addresses, sizeAlerts, saves, notifications]) await sql.delete(table).where(eq(table.user_id, id));
+    // A sold pair keeps its words, which its buyer's order has too.
+    await sql.update(listings).set({ title: 'Removed pair', description: '' }).where(and(eq(listings.seller_id, id), eq(listings.status, 'removed')));
     const nothing = { auth_subject: null, avatar_id: null, payout_account_id: null, push_token: null, rating_avg: null };
     await this.change(id, { ...nothing, rating_count: 0, is_support: false, display_name, deleted_at });
     if (auth_subject) await sql.delete(identities).where(eq(identities.id, auth_subject));

@@ -29,11 +29,11 @@ export class PhotoRepository {
     await this.database.sql.update(photos).set({ attached: false }).where(inArray(photos.id, ids));
   }
 
-  /** Makes all of an owner's photos due for the clean-up, whatever shows them. */
-  async abandonAllOf(ownerId: string): Promise<void> {
+  /** Detaches and backdates all of an owner's photos, which makes them due for the clean-up. */
+  async abandonAllOf(ownerId: string, created_at: Date): Promise<void> {
     await this.database.sql
       .update(photos)
-      .set({ attached: false, created_at: new Date(0) })
+      .set({ attached: false, created_at })
       .where(eq(photos.owner_id, ownerId));
   }
 

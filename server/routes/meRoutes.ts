@@ -1,9 +1,9 @@
-import { me, meChange, pushToken, session, sessionRequest } from '@outgrown/rules/api/accounts';
+import { deletionQuery, me, meChange, pushToken, session, sessionRequest } from '@outgrown/rules/api/accounts';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/bearerAuth';
 import type { Services } from '../wiring/wireServices';
 
-export function addMeRoutes(api: Api, { signIn, accounts }: Services): void {
+export function addMeRoutes(api: Api, { signIn, accounts, accountDeletion }: Services): void {
   api.post(
     '/auth/session',
     {
@@ -26,6 +26,11 @@ export function addMeRoutes(api: Api, { signIn, accounts }: Services): void {
   api.patch('/me', { schema: { summary: 'Changes your name or avatar', body: meChange, response: { 200: me } } }, request =>
     accounts.change(request.userId, request.body)
   );
+
+  api.delete('/me', { schema: { summary: 'Deletes your account', querystring: deletionQuery } }, async (request, reply) => {
+    await accountDeletion.delete(request.userId, request.query.forfeit_credit === 'true');
+    return reply.code(204).send();
+  });
 
   api.put('/me/push-token', { schema: { summary: "Registers this device's push token", body: pushToken } }, async (request, reply) => {
     await accounts.setPushToken(request.userId, request.body.token);

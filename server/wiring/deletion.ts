@@ -1,11 +1,16 @@
+import { AccountRepository } from '../repositories/AccountRepository';
+import { IdempotencyRepository } from '../repositories/IdempotencyRepository';
+import { AccountDeletion } from '../services/accounts/AccountDeletion';
 import type { AccountServices } from './accounts';
-import type { BrowseServices } from './browse';
+import type { Core } from './Core';
 import type { DealServices } from './deals';
 import type { OrderServices } from './orders';
-import type { Core } from './Core';
 
-export type DeletionServices = object;
+export interface DeletionServices {
+  accountDeletion: AccountDeletion;
+}
 
-export function wireDeletion(_core: Core, _earlier: AccountServices & BrowseServices & DealServices & OrderServices): DeletionServices {
-  return {};
+export function wireDeletion({ database, clock, logger }: Core, earlier: AccountServices & DealServices & OrderServices): DeletionServices {
+  const [accounts, keptReplies] = [new AccountRepository(database), new IdempotencyRepository(database)];
+  return { accountDeletion: new AccountDeletion(database, accounts, keptReplies, earlier, clock, logger) };
 }

@@ -10,6 +10,7 @@ import type { PhotoFiles } from './PhotoFiles';
 /** Long enough for a form that is left open overnight. */
 const UNATTACHED_LIFE_MS = 48 * 60 * 60_000;
 const CLEAN_UP_BATCH = 50;
+const LONG_AGO = new Date(0);
 
 export class PhotoLibrary {
   constructor(
@@ -58,18 +59,25 @@ export class PhotoLibrary {
     if (ids.length > 0) await this.store.detach(ids);
   }
 
-  /** For an account that is being deleted. The files go at the next `cleanUp`. */
+  /** For an account that is being deleted. The files go after its commit, at `removeAbandoned` or the next `cleanUp`. */
   abandonAllOf(ownerId: string): Promise<void> {
-    return this.store.abandonAllOf(ownerId);
+    return this.store.abandonAllOf(ownerId, LONG_AGO);
+  }
+
+  removeAbandoned(): Promise<void> {
+    return this.removeUnattached(LONG_AGO);
   }
 
   async cleanUp(): Promise<void> {
     await this.files.removeStaleUploads();
-    const before = new Date(this.clock.now().getTime() - UNATTACHED_LIFE_MS);
-    while ((await this.transactions.run(() => this.removeUnattached(before))) === CLEAN_UP_BATCH);
+    await this.removeUnattached(new Date(this.clock.now().getTime() - UNATTACHED_LIFE_MS));
   }
 
-  private async removeUnattached(before: Date): Promise<number> {
+  private async removeUnattached(before: Date): Promise<void> {
+    while ((await this.transactions.run(() => this.removeBatch(before))) === CLEAN_UP_BATCH);
+  }
+
+  private async removeBatch(before: Date): Promise<number> {
     const due = await this.store.lockUnattached(before, CLEAN_UP_BATCH);
     for (const photo of due) {
       if (photo.in_use) await this.store.attach(photo.owner_id, photo.purpose, [photo.id]);
