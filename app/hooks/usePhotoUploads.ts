@@ -1,10 +1,11 @@
+import type { PhotoPurpose } from '@outgrown/rules/states';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import type { PickedPhoto } from '../services/photos/pickPhotos';
 import { uploadPhoto } from '../services/photos/uploadPhoto';
 import { messageOf } from '../utils/ApiError';
-import type { PhotoDraft, PhotoPurpose, PhotoSource, PhotoUploads } from '../utils/photoDraft';
+import type { PhotoDraft, PhotoSource, PhotoUploads } from '../utils/photoDraft';
 
 const loadPicker = (): Promise<typeof import('../services/photos/pickPhotos')> => import('../services/photos/pickPhotos');
 const stored = (ids: string[] = []): PhotoDraft[] => ids.map(id => ({ key: id, id }));

@@ -1,5 +1,6 @@
 import type { SessionReply } from '@outgrown/rules/api/accounts';
-import { AuthRequest, dismiss, makeRedirectUri } from 'expo-auth-session';
+import { onlineManager } from '@tanstack/react-query';
+import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { api } from './api';
@@ -13,16 +14,17 @@ const onWeb = Platform.OS === 'web';
 /** In a browser the sign-in page is a popup. When it lands back on the app, this hands its code to the window that opened it. */
 export const isSignInPopup = onWeb && maybeCompleteAuthSession().type === 'success';
 
-async function askForCode(request: AuthRequest): Promise<string | undefined> {
-  // Without this check an unreachable server would show as the browser's own error page.
-  const reached = api.get('/health', { timeout: 8000 });
-  // A browser allows a popup only straight after the tap, so there the check runs beside it.
-  if (onWeb) reached.catch(dismiss);
-  else await reached;
+const reachServer = (): Promise<unknown> => api.get('/health', { timeout: 8000 });
 
-  const [result] = await Promise.all([request.promptAsync({ authorizationEndpoint: `${serverUrl}/auth/authorize` }), reached]);
+async function askForCode(request: AuthRequest): Promise<string | undefined> {
+  // An unreachable server would otherwise show as the browser's own error page. But a popup must follow the tap at once,
+  // so the web app checks first only when it already suspects as much, and otherwise once the popup is closed.
+  if (!onWeb || !onlineManager.isOnline()) await reachServer();
+  const result = await request.promptAsync({ authorizationEndpoint: `${serverUrl}/auth/authorize` });
   if (result.type === 'error') throw result.error;
-  return result.type === 'success' ? result.params.code : undefined;
+  if (result.type === 'success') return result.params.code;
+  await reachServer();
+  return undefined;
 }
 
 /** Opens the server's sign-in page and starts a session. Closing the page changes nothing. */

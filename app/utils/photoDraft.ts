@@ -1,5 +1,4 @@
 export type PhotoSource = 'camera' | 'library';
-export type PhotoPurpose = 'listing' | 'claim' | 'avatar';
 
 /** One photo of a form, on its way to the server or already there. */
 export interface PhotoDraft {

@@ -1,4 +1,4 @@
-import type { PhotoPurpose } from '../../utils/photoDraft';
+import type { PhotoPurpose } from '@outgrown/rules/states';
 import { api } from '../api';
 import { filePart } from './filePart';
 
