@@ -61,7 +61,10 @@ export class ListingEditor {
       const after = { ...before, ...values };
       if (isDeepStrictEqual(before, after)) return;
       checkWhole(after);
-      if (change.photo_ids) await this.others.photos.attach(sellerId, 'listing', change.photo_ids);
+      if (change.photo_ids) {
+        await this.others.photos.attach(sellerId, 'listing', change.photo_ids);
+        await this.others.photos.release(before.photo_ids.filter(photo => !after.photo_ids.includes(photo)));
+      }
       const differs = (term: keyof StoredListing): boolean => after[term] !== before[term];
       // A corrected size finds the parents who wait for it; no one hears of a pair twice.
       const alerts_pending = before.alerts_pending || ALERT_TERMS.some(differs);
