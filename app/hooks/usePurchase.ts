@@ -3,14 +3,12 @@ import type { Listing } from '@outgrown/rules/api/listings';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { api } from '../services/api';
 import { forgetPayment, sendPayment } from '../services/payments';
 import { queryKeys } from '../services/queryKeys';
 import { usePaymentStore } from '../stores/paymentStore';
 import { hasCode, type ApiError } from '../utils/ApiError';
 import { expectedQuote, quoteChanges } from '../utils/quoteChanges';
-import { showToast } from '../utils/toast';
 import { useAction } from './useAction';
 import { usePaymentFate, type PaymentFate } from './useInterruptedPayments';
 
@@ -36,7 +34,6 @@ export interface PurchaseState {
 }
 
 export function usePurchase(listingId: string): PurchaseState {
-  const { t } = useTranslation('checkout');
   const client = useQueryClient();
   const quote = useQuery({
     queryKey: [...quotes, listingId],
@@ -55,7 +52,6 @@ export function usePurchase(listingId: string): PurchaseState {
         { listing_id: listingId, address_id: addressId, listing_version: terms.listing_version, charged_cents: terms.charged_cents },
         terms.pair.title
       ),
-    onSuccess: () => showToast({ tone: 'success', title: t('paid.title'), message: t('paid.message') }),
     refreshes,
     inlineError: true,
   });

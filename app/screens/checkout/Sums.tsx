@@ -3,36 +3,21 @@ import { dollars } from '@outgrown/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { AmountRow } from '../../components/AmountRow';
 import { makeStyles } from '../../contexts/theme';
 
 export function Sums({ quote }: { quote: Quote }): ReactElement {
   const { t } = useTranslation('checkout');
   const styles = useStyles();
   const { offer_id, item_cents, shipping_cents, credit_used_cents, charged_cents, pair } = quote;
-  const lines = [
-    [offer_id ? t('sums.agreed', { price: dollars(pair.price_cents) }) : t('sums.item'), dollars(item_cents, true)],
-    [t('sums.shipping'), shipping_cents > 0 ? dollars(shipping_cents, true) : t('sums.free')],
-    ...(credit_used_cents > 0 ? [[t('sums.credit'), dollars(-credit_used_cents, true)]] : []),
-  ];
 
   return (
-    <View role="list" aria-label={t('sums.label')} style={styles.well}>
-      {lines.map(([name, amount]) => (
-        <View key={name} role="listitem" accessible style={styles.line}>
-          <Text color="quiet" style={styles.name}>
-            {name}
-          </Text>
-          <Text>{amount}</Text>
-        </View>
-      ))}
-      <View role="listitem" accessible style={[styles.line, styles.total]}>
-        <Text variant="heading" style={styles.name}>
-          {t('sums.total')}
-        </Text>
-        <Text variant="title" color="primary">
-          {dollars(charged_cents, true)}
-        </Text>
+    <View role="group" aria-label={t('sums.label')} style={styles.well}>
+      <AmountRow label={offer_id ? t('sums.agreed', { price: dollars(pair.price_cents) }) : t('sums.item')} cents={item_cents} />
+      <AmountRow label={t('sums.shipping')} cents={shipping_cents} />
+      {credit_used_cents > 0 && <AmountRow label={t('sums.credit')} cents={-credit_used_cents} />}
+      <View style={styles.total}>
+        <AmountRow label={t('sums.total')} cents={charged_cents} total />
       </View>
     </View>
   );
@@ -40,7 +25,5 @@ export function Sums({ quote }: { quote: Quote }): ReactElement {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   well: { gap: space.xs + 2, padding: space.sm + space.xs, borderRadius: radius.md, backgroundColor: colors.well },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
   total: { marginTop: 2, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.chipBorder },
 }));

@@ -10,7 +10,7 @@ import { momentText } from '../../utils/moments';
 
 const ICONS: Record<InboxItem['kind'], IconName> = {
   size_match: 'straighten',
-  price_change: 'favorite',
+  price_change: 'storefront',
   offer: 'local-offer',
   order: 'local-shipping',
   claim: 'verified-user',

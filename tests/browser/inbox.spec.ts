@@ -1,0 +1,58 @@
+import type { WebSocketRoute } from '@playwright/test';
+import { bodyOf } from '../support/callApi';
+import { buyPair, listPair, makeOffer } from '../support/deals';
+import { expectOrderOpen, pairOnSale } from './support/dealing';
+import { expect, test } from './support/fixtures';
+import { button, expectAccessible, shown, tab } from './support/steps';
+
+test('the inbox counts what is unread, and each item opens what it is about', async ({ server, open }) => {
+  const { seller, buyer, pair } = await pairOnSale(server);
+  const page = await open(seller);
+  await button(page, 'Notifications').click();
+  await expect(shown(page, 'No notifications yet')).toBeVisible();
+
+  const boots = await listPair(server, buyer, { title: 'Red boots' });
+  bodyOf(await seller.call('PUT', `/saves/${boots.id}`), 204);
+  bodyOf(await buyer.call('PATCH', `/listings/${boots.id}`, { price_cents: 2500 }), 200);
+  const offer = await makeOffer(server, buyer, pair.id, 3000);
+  await buyPair(server, buyer, (await listPair(server, seller, { title: 'Green sandals' })).id);
+  const unread = button(page, /^Unread\./);
+  await expect(unread).toHaveText([/Green sandals/, /Blue sneakers/, /Red boots/]);
+  await expectAccessible(page);
+
+  await button(page, /^Unread\..*Blue sneakers/).click();
+  await expect(page).toHaveURL(`/app/offers/${offer.id}`);
+  await button(page, 'Back').click();
+  await button(page, /^Unread\..*Green sandals/).click();
+  await expectOrderOpen(page);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Notifications, 1').click();
+
+  await button(page, 'Mark all as read').click();
+  await expect(unread).toHaveCount(0);
+  await button(page, /Red boots/).click();
+  await expect(page).toHaveURL(`/l/${boots.id}`);
+});
+
+test('the app catches up after a lost connection, and on a return to the foreground', async ({ server, open }) => {
+  const { seller, buyer, pair } = await pairOnSale(server);
+  const page = await open(seller);
+  const dead: WebSocketRoute[] = [];
+  let linked = false;
+  await page.routeWebSocket(/socket\.io/, socket => void (linked ? socket.connectToServer() : dead.push(socket)));
+  await page.reload();
+  await expect.poll(() => dead.length).toBeGreaterThan(0);
+  await page.waitForLoadState('networkidle');
+
+  await makeOffer(server, buyer, pair.id, 3000);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(button(page, 'Notifications, 1')).toBeVisible();
+  await expect(tab(page, 'Offers, 1')).toBeVisible();
+
+  await makeOffer(server, buyer, (await listPair(server, seller)).id, 2000);
+  linked = true;
+  await Promise.all(dead.map(socket => socket.close()));
+  await expect(button(page, 'Notifications, 2')).toBeVisible();
+  await expect(tab(page, 'Offers, 2')).toBeVisible();
+});
