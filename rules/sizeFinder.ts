@@ -22,7 +22,7 @@ const TAPE: Partial<Record<Measure, number>> = { cm: 0.05, inches: 0.02 };
 function readNumber(text: string): number | undefined {
   const fraction = /^(?:(\d+)[\s-]+)?(\d+)\s*[/⁄]\s*(\d+)$/.exec(text);
   if (fraction) {
-    const [whole, top, bottom] = fraction.slice(1).map(part => Number(part ?? 0));
+    const [whole = 0, top = 0, bottom = 0] = fraction.slice(1).map(part => Number(part ?? 0));
     // "27/28" is a double size on a tag, not a fraction: it takes the longer.
     if (whole === 0 && top > 3 && bottom === top + 1) return bottom;
     return top < bottom ? whole + top / bottom : undefined;

@@ -14,16 +14,26 @@ interface PhotoProps {
   /** A claim's photo, which needs the session's token. */
   restricted?: boolean;
   fit?: ImageContentFit;
+  /** False shows whatever lies behind until the photo loads. */
+  placeholder?: boolean;
   /** Gives the size and corners. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function Photo({ id, size = 'thumb', alt = '', restricted = false, fit = 'cover', style }: PhotoProps): ReactElement {
+export function Photo({
+  id,
+  size = 'thumb',
+  alt = '',
+  restricted = false,
+  fit = 'cover',
+  placeholder = true,
+  style,
+}: PhotoProps): ReactElement {
   const styles = useStyles();
   const source = usePhotoSource(id, size, restricted);
   return (
-    <View style={[styles.frame, style]}>
-      {fit === 'cover' && <Icon name="image" color="chipBorder" />}
+    <View style={[styles.frame, placeholder && styles.well, style]}>
+      {placeholder && fit === 'cover' && <Icon name="image" color="chipBorder" />}
       {source && (
         <Image
           source={source}
@@ -42,5 +52,6 @@ export function Photo({ id, size = 'thumb', alt = '', restricted = false, fit = 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.well },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  well: { backgroundColor: colors.well },
 }));

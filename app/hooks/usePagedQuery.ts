@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../services/api';
 import type { Paged } from '../utils/loadable';
@@ -30,7 +30,10 @@ export function usePagedQuery<Item>({ queryKey, path, params, enabled, keepPrevi
     meta: { persist },
   });
   const data = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+  return pagedOf(query, data);
+}
 
+export function pagedOf<Item>(query: UseInfiniteQueryResult<unknown>, data: Item[] | undefined): Paged<Item> {
   return {
     data,
     error: query.error,

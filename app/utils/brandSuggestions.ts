@@ -19,3 +19,8 @@ export function suggestBrands(text: string, brands: readonly string[] = LISTED_B
   const byAlias = brands.filter(brand => ALIASES.get(brand)?.some(alias => plainWords(alias).join('').startsWith(typed)));
   return [...new Set([...byName, ...byAlias])];
 }
+
+export const byMostPairs = (counts: Record<string, number> = {}): string[] =>
+  Object.entries(counts)
+    .sort(([a, pairsOfA], [b, pairsOfB]) => pairsOfB - pairsOfA || a.localeCompare(b))
+    .map(([brand]) => brand);

@@ -4,15 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
 
 export function ProfileCard({ me, onEdit }: { me: Me; onEdit: () => void }): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
-  const rated = me.rating_avg !== null;
 
   return (
     <>
@@ -20,12 +19,7 @@ export function ProfileCard({ me, onEdit }: { me: Me; onEdit: () => void }): Rea
         <Avatar user={me} size={64} />
         <View style={styles.words}>
           <Text variant="title">{me.display_name}</Text>
-          <View style={styles.rating}>
-            <Icon name={rated ? 'star' : 'star-border'} size={18} color={rated ? 'accent' : 'quiet'} />
-            <Text variant="small" color="quiet" style={styles.words}>
-              {rated ? t('profile.rating', { stars: me.rating_avg?.toFixed(1), count: me.rating_count }) : t('profile.unrated')}
-            </Text>
-          </View>
+          <Rating user={me} />
         </View>
         <IconButton icon="edit" color="primary" label={t('profile.edit')} onPress={onEdit} />
       </View>
@@ -47,6 +41,5 @@ export function ProfileCard({ me, onEdit }: { me: Me; onEdit: () => void }): Rea
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs },
   words: { flex: 1 },
-  rating: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   credit: { padding: space.sm + space.xs, borderRadius: radius.md, backgroundColor: colors.page },
 }));

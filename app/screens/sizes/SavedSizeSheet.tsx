@@ -5,12 +5,9 @@ import { childLabelProblem } from '@outgrown/rules/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandPicker } from '../../components/BrandPicker';
-import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Field } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { SizePicker } from '../../components/SizePicker';
 import { TextField } from '../../components/TextField';
 import { useSaveSizeAlert } from '../../hooks/useSizeAlerts';
@@ -36,7 +33,6 @@ export function SavedSizeSheet({ start, onClose, onSaved }: SavedSizeSheetProps)
   });
   const [draft, setDraft] = useState(first);
   const [submitted, setSubmitted] = useState(false);
-  const [leaving, setLeaving] = useState(false);
   const change = (fields: Partial<typeof first>): void => setDraft({ ...draft, ...fields });
   const labelProblem = childLabelProblem(draft.label);
 
@@ -55,16 +51,12 @@ export function SavedSizeSheet({ start, onClose, onSaved }: SavedSizeSheetProps)
   };
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={id ? t('form.editTitle') : t('form.addTitle')}
-      onClose={draft.label === first.label ? onClose : () => setLeaving(true)}
-      footer={
-        <>
-          <ErrorBanner error={save.error} />
-          <Button label={t('form.save')} busy={save.isPending} onPress={submit} />
-        </>
-      }
+      onClose={onClose}
+      changed={draft !== first}
+      error={save.error}
+      submit={{ label: t('form.save'), busy: save.isPending, onPress: submit }}
     >
       <TextField
         label={t('form.name')}
@@ -85,16 +77,6 @@ export function SavedSizeSheet({ start, onClose, onSaved }: SavedSizeSheetProps)
         </ChipRow>
       </Field>
       <BrandPicker label={t('form.brand')} optional value={draft.brand} onChange={brand => change({ brand })} />
-      <ConfirmSheet
-        visible={leaving}
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keep')}
-        variant="danger"
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

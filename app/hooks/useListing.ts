@@ -1,0 +1,26 @@
+import type { BrowsePage } from '@outgrown/rules/api/browse';
+import type { Listing, PairCard } from '@outgrown/rules/api/listings';
+import { sizeKey, type Size } from '@outgrown/rules/sizes';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { queryKeys } from '../services/queryKeys';
+
+const MORE_PAIRS = 10;
+
+/** A cached copy shows at once, and is read again since the pair may have sold. */
+export const useListing = (id: string): UseQueryResult<Listing> =>
+  useQuery({
+    queryKey: [...queryKeys.listing, id],
+    queryFn: ({ signal }) => api.get<Listing>(`/listings/${encodeURIComponent(id)}`, { signal }),
+    refetchOnMount: 'always',
+  });
+
+/** The newest other pairs in a pair's size. */
+export function useMoreInSize(pair: Size & { id: string }): PairCard[] {
+  const size = sizeKey(pair);
+  const { data } = useQuery({
+    queryKey: [...queryKeys.browse, 'more', size],
+    queryFn: ({ signal }) => api.get<BrowsePage>('/listings', { params: { size, limit: MORE_PAIRS + 1 }, signal }),
+  });
+  return data?.items.filter(other => other.id !== pair.id).slice(0, MORE_PAIRS) ?? [];
+}

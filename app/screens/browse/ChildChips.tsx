@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
+import { choicesFor, chosenChild } from '../../utils/children';
+import { sizeKeysOf, sizesOf } from '../../utils/choices';
+import { fitLabel } from '../../utils/pairWords';
+import { SavedSizeSheet } from '../sizes/SavedSizeSheet';
+import { ChosenChild } from './ChosenChild';
+import type { Browsing } from './useBrowsing';
+
+const NO_ONE = { child: undefined, size: [] };
+
+/** One tap to the pairs that fit a child, or all of them. */
+export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElement {
+  const { t } = useTranslation('browse');
+  const [adding, setAdding] = useState(false);
+  const chosen = chosenChild(choices, savedSizes);
+  const everyone = sizeKeysOf(savedSizes);
+  const allChosen = !chosen && everyone.join() === choices.size.join();
+  const [onlySize, ...otherSizes] = sizesOf(choices.size);
+
+  return (
+    <>
+      <ChipStrip role="group" aria-label={t('children.group')}>
+        {savedSizes.length > 0 && (
+          <Chip
+            label={t('children.mine')}
+            selected={allChosen}
+            onPress={() => change(allChosen ? NO_ONE : { ...NO_ONE, size: everyone })}
+          />
+        )}
+        {savedSizes.map(child => (
+          <Chip
+            key={child.id}
+            icon="face"
+            label={child.label ?? fitLabel(child)}
+            aria-label={child.label ? t('children.chip', { name: child.label, size: fitLabel(child) }) : fitLabel(child)}
+            selected={child === chosen?.child}
+            onPress={() => change(child === chosen?.child ? NO_ONE : choicesFor(child))}
+          />
+        ))}
+        <Chip
+          icon="add"
+          label={savedSizes.length > 0 ? t('children.addShort') : t('children.add')}
+          aria-label={t('children.add')}
+          onPress={() => setAdding(true)}
+        />
+      </ChipStrip>
+      {chosen && <ChosenChild {...chosen} change={change} />}
+      {adding && (
+        <SavedSizeSheet
+          start={onlySize && otherSizes.length === 0 && !chosen ? onlySize : {}}
+          onSaved={child => change(choicesFor(child))}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { NO_FILTERS } from '../../utils/choices';
+import { chosenFilters } from '../../utils/choiceWords';
+import { space } from '../../utils/theme';
+import type { Browsing } from './useBrowsing';
+
+export function ChosenChips({ choices, change }: Browsing): ReactElement | null {
+  const { t } = useTranslation('browse');
+  const chosen = chosenFilters(choices);
+  if (chosen.length === 0) return null;
+
+  return (
+    <ChipRow style={styles.row}>
+      {chosen.map(({ label, without }) => (
+        <Chip key={JSON.stringify(without)} label={label} removable onPress={() => change(without)} />
+      ))}
+      <Button label={t('clearAll')} variant="text" compact onPress={() => change(NO_FILTERS)} />
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({ row: { columnGap: space.xs + 2, paddingHorizontal: space.sm + space.xs } });

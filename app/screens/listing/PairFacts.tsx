@@ -1,0 +1,63 @@
+import type { Listing } from '@outgrown/rules/api/listings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Rating } from '../../components/Rating';
+import { Text } from '../../components/Text';
+import { conditionMeaning, conditionName, shoeTypeName, widthName } from '../../utils/pairWords';
+import { space } from '../../utils/theme';
+
+/** The details, the seller's words, the seller, and the protection. */
+export function PairFacts({ listing }: { listing: Listing }): ReactElement {
+  const { t, i18n } = useTranslation('pair');
+  const { condition, shoe_type, description, seller } = listing;
+
+  return (
+    <>
+      <Card>
+        <Fact label={t('detail.condition')} value={conditionName(condition)} hint={conditionMeaning(condition)} />
+        <Fact label={t('detail.width')} value={widthName(listing.width)} />
+        {shoe_type !== 'other' && <Fact label={t('detail.type')} value={shoeTypeName(shoe_type)} />}
+        <Fact label={t('detail.listed')} value={new Date(listing.created_at).toLocaleDateString(i18n.language, { dateStyle: 'medium' })} />
+      </Card>
+      <Card>
+        <View style={styles.row}>
+          <Avatar user={seller} size={44} />
+          <View style={styles.fill}>
+            <Text bold>{t('detail.soldBy', { name: seller.display_name })}</Text>
+            <Rating user={seller} />
+          </View>
+        </View>
+        {description !== '' && <Text selectable>{description}</Text>}
+      </Card>
+      <Banner tone="success" icon="verified-user" title={t('detail.protectionTitle')} message={t('detail.protection')} />
+    </>
+  );
+}
+
+function Fact({ label, value, hint }: { label: string; value: string; hint?: string }): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Text color="quiet" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.fill}>
+        <Text bold={!!hint}>{value}</Text>
+        {!!hint && (
+          <Text variant="small" color="quiet">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm + space.xs },
+  label: { minWidth: 80 },
+  fill: { flex: 1 },
+});
