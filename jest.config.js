@@ -1,5 +1,3 @@
-const phoneProject = require('./tests/phone/support/project');
-
 const node = {
   testEnvironment: 'node',
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -13,7 +11,5 @@ module.exports = {
   projects: [
     { ...node, displayName: 'server', testMatch: ['<rootDir>/{server,rules,bench}/**/*.test.ts'] },
     { ...node, displayName: 'app', testMatch: ['<rootDir>/{app,tests/native}/**/*.test.ts'] },
-    phoneProject('ios'),
-    phoneProject('android'),
   ],
 };

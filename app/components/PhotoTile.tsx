@@ -72,7 +72,7 @@ export function PhotoTile({ photo, number, cover, onMakeCover, onRemove }: Photo
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  tile: { width: 92, height: 92, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.well },
+  tile: { width: '31.4%', maxWidth: 112, aspectRatio: 1, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.well },
   scrim: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: colors.accent },
   lower: { position: 'absolute', left: 0, right: 0, bottom: 0 },

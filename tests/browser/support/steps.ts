@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+
+import { newLogin, type Login } from '../../support/accounts';
 
 type Name = string | RegExp;
 
@@ -10,7 +11,7 @@ export const tab = (page: Page, name: Name) => page.getByRole('tab', { name });
 /** Screens further down the stack stay in the page, hidden; this finds the text that a person sees. */
 export const shown = (within: Page | Locator, text: Name) => within.getByText(text).filter({ visible: true }).first();
 
-async function useSignInPage(page: Page, { email, password }: { email: string; password: string }, isNew: boolean) {
+async function useSignInPage(page: Page, { email, password }: Login, isNew: boolean) {
   await page.getByRole('checkbox', { name: /18 or older/ }).check();
   const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, 'Sign in or create account').click()]);
   if (isNew) await popup.getByRole('link', { name: 'Create an account' }).click();
@@ -23,12 +24,12 @@ async function useSignInPage(page: Page, { email, password }: { email: string; p
 
 /** From Welcome, through the server's own page. It ends on Onboarding. */
 export async function signUpOnScreen(page: Page) {
-  const login = { email: `${randomUUID()}@example.com`, password: 'ten small toes' };
+  const login = newLogin();
   await useSignInPage(page, login, true);
   return login;
 }
 
-export const signInOnScreen = (page: Page, login: { email: string; password: string }) => useSignInPage(page, login, false);
+export const signInOnScreen = (page: Page, login: Login) => useSignInPage(page, login, false);
 
 export async function choosePhotos(page: Page, ...jpegs: Buffer[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Choose photos?$/).click()]);

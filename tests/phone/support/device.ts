@@ -9,8 +9,6 @@ const blank = () => ({
   connected: true,
   /** The link that started the app. */
   launchUrl: null as string | null,
-  /** Who fills in the sign-in page. */
-  email: '',
   settingsOpened: 0,
   shared: [] as unknown[],
   listeners: { url: new Set<(event: { url: string }) => void>(), back: [] as (() => boolean)[] },

@@ -3,11 +3,10 @@ import { createHash, randomFillSync } from 'node:crypto';
 import { device, outside, type Permission } from './device';
 
 const mockDevice = device;
-const ask = (permission: Permission) => async () => {
+const mockAsk = (permission: Permission) => async () => {
   const granted = !device.denied.has(permission);
   return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, expires: 'never' };
 };
-const mockAsk = ask;
 const unavailable = (permission: Permission) => {
   if (device.denied.has(permission)) throw new Error(`Missing ${permission} permission`);
 };
@@ -18,8 +17,6 @@ const pick = (permission: Permission) => async () => {
   return { canceled: false, assets: [{ uri: outside.files.heic, width: 3024, height: 4032, type: 'image' }] };
 };
 
-const returnToApp = async (url: string) => outside.fillSignInPage(url, device.email);
-
 Object.assign(globalThis.expo.modules, {
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => device.keychain.get(key) ?? null,
@@ -28,15 +25,15 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoWebBrowser: {
     // iOS answers with the redirect. Android opens a tab, and the redirect comes back as a link.
-    openAuthSessionAsync: async (url: string) => ({ type: 'success', url: await returnToApp(url) }),
+    openAuthSessionAsync: async (url: string) => ({ type: 'success', url: await outside.fillSignInPage(url) }),
     openBrowserAsync: async (url: string) => {
-      void returnToApp(url).then(redirect => device.listeners.url.forEach(listener => listener({ url: redirect })));
+      void outside.fillSignInPage(url).then(redirect => device.listeners.url.forEach(listener => listener({ url: redirect })));
       return { type: 'opened' };
     },
   },
   ExponentImagePicker: {
-    requestCameraPermissionsAsync: ask('camera'),
-    requestMediaLibraryPermissionsAsync: ask('library'),
+    requestCameraPermissionsAsync: mockAsk('camera'),
+    requestMediaLibraryPermissionsAsync: mockAsk('library'),
     launchCameraAsync: pick('camera'),
     launchImageLibraryAsync: pick('library'),
   },
@@ -73,13 +70,30 @@ jest.mock('expo-notifications', () => ({
   PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
 }));
 
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  getItem: async (key: string) => mockDevice.storage.get(key) ?? null,
-  setItem: async (key: string, value: string) => void mockDevice.storage.set(key, value),
-  removeItem: async (key: string) => void mockDevice.storage.delete(key),
-}));
+jest.mock('@react-native-async-storage/async-storage/lib/commonjs/RCTAsyncStorage', () => {
+  type Done = (errors: null, result?: unknown) => void;
+  const { storage } = mockDevice;
+  return {
+    multiGet: (keys: string[], done: Done) =>
+      done(
+        null,
+        keys.map(key => [key, storage.get(key) ?? null])
+      ),
+    multiSet: (pairs: [string, string][], done: Done) =>
+      done(
+        null,
+        pairs.forEach(pair => storage.set(...pair))
+      ),
+    multiRemove: (keys: string[], done: Done) =>
+      done(
+        null,
+        keys.forEach(key => storage.delete(key))
+      ),
+    getAllKeys: (done: Done) => done(null, [...storage.keys()]),
+  };
+});
 
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => ({
   configure: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),

@@ -1,7 +1,6 @@
 // The world around the phone: the real server, its other users, the phone's files and the browser that shows the sign-in page.
 import { spawnServer } from '../../support/spawnServer';
-import { addAddress, signUp } from '../../support/accounts';
-import { bodyOf } from '../../support/callApi';
+import { addAddress, newLogin, signUp } from '../../support/accounts';
 import { listPair } from '../../support/deals';
 import { drawPhoto } from '../../support/photos';
 
@@ -33,8 +32,8 @@ async function send(request: NativeRequest) {
 }
 
 /** Creates the account on the page that the app opened, and gives the address that the page then redirects to. */
-async function fillSignInPage(url: string, email: string) {
-  const body = new URLSearchParams({ email, password: 'ten small toes' });
+async function fillSignInPage(url: string) {
+  const body = new URLSearchParams({ ...newLogin() });
   const response = await fetch(url.replace('/auth/authorize', '/auth/register'), { method: 'POST', body, redirect: 'manual' });
   const redirect = response.headers.get('location');
   if (!redirect) throw new Error(`The sign-in page answered ${response.status}`);
@@ -43,7 +42,7 @@ async function fillSignInPage(url: string, email: string) {
 
 export async function startOutside() {
   const server = await spawnServer();
-  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, bodyOf, stop: () => server.stop() };
+  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, stop: () => server.stop() };
 }
 
 export type Outside = Awaited<ReturnType<typeof startOutside>>;

@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { device, wipeDevice } from './device';
 
 type Library = typeof import('@testing-library/react-native');
 type Name = string | RegExp;
+
+declare const endTimers: () => void;
 
 const PATIENCE = { timeout: 30_000 };
 let closeApp: (() => void) | undefined;
@@ -11,6 +12,7 @@ function quit() {
   closeApp?.();
   closeApp = undefined;
   device.listeners.url.clear();
+  endTimers();
 }
 
 afterEach(() => {
@@ -42,11 +44,18 @@ export function launch(url: string | null = null) {
     until: <T>(check: () => T) => library.waitFor(check, PATIENCE),
     tap: async (name: Name, role = 'button') => library.fireEvent.press(await screen.findByRole(role, { name, disabled: false }, PATIENCE)),
     type: async (label: Name, text: string) => library.fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text),
+    /** For a sheet's button that has the same name as the one that opened it. */
+    tapLast: async (name: Name) => library.fireEvent.press((await screen.findAllByRole('button', { name }, PATIENCE)).at(-1)!),
+    setConnected(connected: boolean) {
+      device.connected = connected;
+      const state = { type: connected ? 'wifi' : 'none', isConnected: connected };
+      require('react-native').DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+      return phone.until(() => expect(require('@tanstack/react-query').onlineManager.isOnline()).toBe(connected));
+    },
     openLink: (link: string) => library.act(() => device.listeners.url.forEach(listener => listener({ url: link }))),
     /** Android's Back button. */
     pressBack: () => library.act(() => void device.listeners.back.some(handler => handler())),
     async signUp() {
-      device.email = `${randomUUID()}@example.com`;
       await phone.tap(/18 or older/, 'checkbox');
       await phone.tap('Sign in or create account');
       await phone.tap('Skip');

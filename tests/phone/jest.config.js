@@ -1,17 +1,19 @@
+// Apart from the server's tests: the Node flag that PGlite needs would stop Jest from compiling the app's ES modules as Metro does.
 const presets = { ios: require('jest-expo/ios/jest-preset'), android: require('jest-expo/android/jest-preset') };
 
 /** A Jest project that runs the app's tests as `platform` would load it. */
-module.exports = platform => {
+const project = platform => {
   const { watchPlugins, ...preset } = presets[platform];
   const [untransformed, ...others] = preset.transformIgnorePatterns;
   return {
     ...preset,
     displayName: platform,
+    rootDir: require('node:path').join(__dirname, '../..'),
     testMatch: ['<rootDir>/tests/phone/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/(app/)?dist/'],
-    testEnvironment: require.resolve('./PhoneEnvironment'),
-    resolver: require.resolve('./resolver'),
-    setupFilesAfterEnv: [require.resolve('./nativeModules.ts')],
+    testEnvironment: require.resolve('./support/PhoneEnvironment'),
+    resolver: require.resolve('./support/resolver'),
+    setupFilesAfterEnv: [require.resolve('./support/nativeModules.ts')],
     transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(uuid|@shopify/flash-list|'), ...others],
     transform: {
       ...preset.transform,
@@ -26,3 +28,5 @@ module.exports = platform => {
     },
   };
 };
+
+module.exports = { testTimeout: 240_000, projects: [project('ios'), project('android')] };
