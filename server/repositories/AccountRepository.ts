@@ -45,7 +45,10 @@ export class AccountRepository {
     const { sql } = this.database;
     for (const table of [addresses, sizeAlerts, saves, notifications]) await sql.delete(table).where(eq(table.user_id, id));
     // A sold pair keeps its words, which its buyer's order has too.
-    await sql.update(listings).set({ title: 'Removed pair', description: '' }).where(and(eq(listings.seller_id, id), eq(listings.status, 'removed')));
+    await sql
+      .update(listings)
+      .set({ title: 'Removed pair', description: '' })
+      .where(and(eq(listings.seller_id, id), eq(listings.status, 'removed')));
     const nothing = { auth_subject: null, avatar_id: null, payout_account_id: null, push_token: null, rating_avg: null };
     await this.change(id, { ...nothing, rating_count: 0, is_support: false, display_name, deleted_at });
     if (auth_subject) await sql.delete(identities).where(eq(identities.id, auth_subject));

@@ -31,10 +31,7 @@ export class PhotoRepository {
 
   /** Detaches and backdates all of an owner's photos, which makes them due for the clean-up. */
   async abandonAllOf(ownerId: string, created_at: Date): Promise<void> {
-    await this.database.sql
-      .update(photos)
-      .set({ attached: false, created_at })
-      .where(eq(photos.owner_id, ownerId));
+    await this.database.sql.update(photos).set({ attached: false, created_at }).where(eq(photos.owner_id, ownerId));
   }
 
   /** A detached photo can still be in use: a pair that is listed again shares its photos with the first listing. */

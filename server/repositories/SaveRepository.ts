@@ -34,7 +34,11 @@ export class SaveRepository {
   }
 
   async idsOf(userId: string): Promise<string[]> {
-    const rows = await this.database.sql.select({ id: saves.listing_id }).from(saves).innerJoin(listings, eq(listings.id, saves.listing_id)).where(shownTo(userId));
+    const rows = await this.database.sql
+      .select({ id: saves.listing_id })
+      .from(saves)
+      .innerJoin(listings, eq(listings.id, saves.listing_id))
+      .where(shownTo(userId));
     return rows.map(row => row.id);
   }
 

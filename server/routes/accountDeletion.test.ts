@@ -42,7 +42,9 @@ it('erases all that is personal from every table and from the disk, and keeps th
   expect((await sendLogin(server, 'authorize', ann)).status).toBe(401);
   for (const id of photos) expect((await order.seller.call('GET', `/media/${id}`)).status).toBe(404);
   expect((await wholeDatabase()).match(/.{0,80}(annika|secret lane|wilhelmina|her-device)/gi)).toBeNull();
-  expect(await rows(sql`select 1 from saves where user_id = ${ann.id} union all select 1 from notifications where user_id = ${ann.id}`)).toEqual([]);
+  expect(
+    await rows(sql`select 1 from saves where user_id = ${ann.id} union all select 1 from notifications where user_id = ${ann.id}`)
+  ).toEqual([]);
   expect(await order.read(order.seller)).toMatchObject({ charged_cents: 3600, buyer: { display_name: 'Former member', avatar_url: null } });
   expect((await signUp(server, ann)).id).not.toBe(ann.id);
 });
@@ -59,7 +61,10 @@ it('removes listings, ends offers and reservations on both sides, and tells the 
 
   expect((await buyer.call('GET', `/listings/${hers.id}`)).status).toBe(410);
   expect((await buyer.call('GET', `/listings/${theirs.id}`)).body.status).toBe('active');
-  for (const [member, { id }] of [[buyer, received], [seller, sent]] as const) {
+  for (const [member, { id }] of [
+    [buyer, received],
+    [seller, sent],
+  ] as const) {
     expect((await member.call('GET', `/offers/${id}`)).body.status).toBe('expired');
     expect((await member.call('GET', '/notifications')).body.items[0]).toMatchObject({ target_id: id, read: false });
   }
@@ -87,7 +92,10 @@ it('counts an order whose deadline has passed as final', async () => {
 it('needs a confirmation to give up credit', async () => {
   const ann = await signUp(server);
   await earnCredit(server, ann, 1250);
-  expect((await ann.call('DELETE', '/me')).body.error).toMatchObject({ code: 'credit_remaining', message: expect.stringContaining('$12.50') });
+  expect((await ann.call('DELETE', '/me')).body.error).toMatchObject({
+    code: 'credit_remaining',
+    message: expect.stringContaining('$12.50'),
+  });
   expect([await leave(ann, '?forfeit_credit=false'), await leave(ann, '?forfeit_credit=true')]).toEqual(['credit_remaining', 204]);
 });
 
@@ -105,7 +113,9 @@ it('leaves nothing open behind when it races a purchase, an offer, a new listing
       () => seller.call('POST', '/listings', { ...PAIR, photo_ids: pair.photo_ids }),
       () => leaver.call('POST', '/me/addresses', HOME_ADDRESS),
     ];
-    const answers = await Promise.all((round < 2 ? steps : round < 4 ? steps.reverse() : [...steps.slice(2), ...steps.slice(0, 2)]).map(step => step()));
+    const answers = await Promise.all(
+      (round < 2 ? steps : round < 4 ? steps.reverse() : [...steps.slice(2), ...steps.slice(0, 2)]).map(step => step())
+    );
     expect(answers.filter(answer => answer.status >= 500)).toEqual([]);
   }
   const gone = sql`(select id from users where deleted_at is not null)`;

@@ -24,7 +24,11 @@ it('names every field at fault, and leaves an address as it was', async () => {
 
 it('always has one default', async () => {
   const ann = await signUp(server);
-  const [home, work, gran] = [await addAddress(server, ann), await addAddress(server, ann), await addAddress(server, ann, { is_default: true })];
+  const [home, work, gran] = [
+    await addAddress(server, ann),
+    await addAddress(server, ann),
+    await addAddress(server, ann, { is_default: true }),
+  ];
   expect(await defaultsOf(ann)).toMatchObject([{ id: gran.id }]);
   await ann.call('PATCH', `/me/addresses/${home.id}`, { is_default: true });
   expect(await defaultsOf(ann)).toMatchObject([{ id: home.id }]);

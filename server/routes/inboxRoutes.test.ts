@@ -19,7 +19,11 @@ describe('the inbox', () => {
     const page = await inboxOf(ann, '?limit=2');
     expect(page).toMatchObject({ items: [{ title: 'third' }, { title: 'second' }], unread_count: 3 });
     expect((await ann.call('POST', `/notifications/${page.items[0].id}/read`)).body).toEqual({ ...page.items[0], read: true });
-    expect(await inboxOf(ann, `?cursor=${page.next_cursor}`)).toMatchObject({ items: [{ title: 'first' }], next_cursor: null, unread_count: 2 });
+    expect(await inboxOf(ann, `?cursor=${page.next_cursor}`)).toMatchObject({
+      items: [{ title: 'first' }],
+      next_cursor: null,
+      unread_count: 2,
+    });
 
     expect((await ann.call('POST', '/notifications/read-all')).status).toBe(204);
     expect([(await inboxOf(ann)).unread_count, (await inboxOf(bob)).unread_count]).toEqual([0, 3]);
@@ -87,6 +91,13 @@ describe('sockets', () => {
     expect(await onPhone.next('disconnect')).toBe('io server disconnect');
     await server.services.notifier.tell(notice(phone, 'after'));
     expect([(await onTablet.next('notification')).title, onPhone.heard]).toEqual(['after', []]);
+  });
+
+  it('serves a client with the library’s default settings too', async () => {
+    const ann = await signUp(server);
+    const live = await listen(server, ann, ['polling', 'websocket']);
+    await server.services.notifier.tell(notice(ann, 'hello'));
+    expect((await live.next('notification')).title).toBe('hello');
   });
 
   it('ends with a session that expires', async () => {

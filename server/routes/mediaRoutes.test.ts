@@ -38,7 +38,13 @@ it('serves a JPEG with a rotation tag and GPS upright, with no metadata', async 
 it('takes PNG, WebP, grey, 16-bit and CMYK photos, and puts white behind what is clear', async () => {
   const clear = () => sharp({ create: { width: 20, height: 20, channels: 4, background: { r: 0, g: 0, b: 0, alpha: 0 } } });
   const white = () => clear().flatten({ background: 'white' });
-  const kinds = [clear().png(), clear().webp(), clear().toColourspace('rgb16').png(), white().toColourspace('b-w').jpeg(), white().toColourspace('cmyk').jpeg()];
+  const kinds = [
+    clear().png(),
+    clear().webp(),
+    clear().toColourspace('rgb16').png(),
+    white().toColourspace('b-w').jpeg(),
+    white().toColourspace('cmyk').jpeg(),
+  ];
   for (const image of kinds) {
     expect(await firstPixel(await download(await uploadPhoto(server, ann, 'listing', await image.toBuffer())))).toEqual([1, 1, 1]);
   }
@@ -82,7 +88,10 @@ it('takes 15 MB and no more, and leaves no upload behind', async () => {
   const padded = (length: number) => Buffer.concat([photo], length);
   expect((await upload(padded(LIMITS.photoBytes))).status).toBe(201);
   for (const over of [1, 5_000_000]) {
-    expect(await upload(padded(LIMITS.photoBytes + over))).toMatchObject({ status: 413, body: { error: { message: expect.stringContaining('15 MB') } } });
+    expect(await upload(padded(LIMITS.photoBytes + over))).toMatchObject({
+      status: 413,
+      body: { error: { message: expect.stringContaining('15 MB') } },
+    });
   }
   expect(await readdir(path.join(server.settings.dataDir, 'uploads'))).toEqual([]);
 });

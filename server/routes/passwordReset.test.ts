@@ -13,7 +13,10 @@ const smtp = new SMTPServer({
   onRcptTo: ({ address }, _session, done) => done(address.startsWith('full') ? new Error(`No room for ${address}`) : undefined),
   async onData(stream, { envelope }, done) {
     const quotedPrintable = await text(stream);
-    mails.push({ to: envelope.rcptTo.map(({ address }) => address), words: quotedPrintable.replaceAll('=\r\n', '').replaceAll('=3D', '=') });
+    mails.push({
+      to: envelope.rcptTo.map(({ address }) => address),
+      words: quotedPrintable.replaceAll('=\r\n', '').replaceAll('=3D', '='),
+    });
     done();
   },
 });

@@ -30,7 +30,10 @@ it('lists the latest save first, keeps sold pairs, and drops removed and unsaved
 
   const first = (await ann.call('GET', '/saves?limit=1')).body;
   expect(first.items).toMatchObject([{ id: active, status: 'active' }]);
-  expect((await ann.call('GET', `/saves?cursor=${first.next_cursor}`)).body).toMatchObject({ items: [{ id: sold, status: 'sold' }], next_cursor: null });
+  expect((await ann.call('GET', `/saves?cursor=${first.next_cursor}`)).body).toMatchObject({
+    items: [{ id: sold, status: 'sold' }],
+    next_cursor: null,
+  });
   expect((await ann.call('GET', '/saves/ids')).body.listing_ids.sort()).toEqual([active, sold].sort());
 });
 

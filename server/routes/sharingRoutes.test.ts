@@ -23,7 +23,11 @@ it('says nothing of a removed pair, and still opens the app for it or for a brok
   const seller = await signUp(server);
   const pair = await listPair(server, seller);
   await seller.call('DELETE', `/listings/${pair.id}`);
-  for (const [id, expected] of [[pair.id, 410], [randomUUID(), 404], ['cut-short', 404]]) {
+  for (const [id, expected] of [
+    [pair.id, 410],
+    [randomUUID(), 404],
+    ['cut-short', 404],
+  ]) {
     const { status, body } = await server.call('GET', `/l/${id}`);
     expect([status, tag(body, 'title'), tag(body, 'image')]).toEqual([expected, 'No longer available', undefined]);
   }

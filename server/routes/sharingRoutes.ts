@@ -24,5 +24,9 @@ export function addSharingRoutes(api: Api, { linkPreviews, settings }: Services)
   api.get('/.well-known/apple-app-site-association', { config, schema: { summary: 'Lets the iOS app open shared links' } }, async () => ({
     applinks: { details: appleApps },
   }));
-  api.get('/.well-known/assetlinks.json', { config, schema: { summary: 'Lets the Android app open shared links' } }, async () => androidApps);
+  api.get(
+    '/.well-known/assetlinks.json',
+    { config, schema: { summary: 'Lets the Android app open shared links' } },
+    async () => androidApps
+  );
 }

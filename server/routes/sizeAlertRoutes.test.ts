@@ -91,7 +91,8 @@ describe('matching', () => {
     const cut = jest.spyOn(notifier, 'tellEach').mockImplementationOnce(tellEach).mockRejectedValue(new Error('cut short'));
 
     const pair = await listPair(server, await signUp(server), { size_system: 'toddler', size_value: 2 });
-    const told = () => run(sql`select count(*) as items, count(distinct user_id) as people from notifications where target_id = ${pair.id}`);
+    const told = () =>
+      run(sql`select count(*) as items, count(distinct user_id) as people from notifications where target_id = ${pair.id}`);
     await sizeMatching.finish();
     expect(await told()).toEqual([{ items: 500, people: 500 }]);
 

@@ -2,8 +2,8 @@ import { io } from 'socket.io-client';
 import type { Reachable } from './callApi';
 
 /** Connects as the app does, and keeps every event (`disconnect` too) until `next` takes it. Rejects if the server refuses. */
-export async function listen(server: Reachable, { token }: { token: string }) {
-  const socket = io(server.url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+export async function listen(server: Reachable, { token }: { token: string }, transports = ['websocket']) {
+  const socket = io(server.url, { auth: { token }, transports, reconnection: false, forceNew: true });
   // eslint-disable-next-line @typescript-eslint/no-explicit-any
   const heard: { event: string; payload: any }[] = [];
   const waiting: (() => void)[] = [];

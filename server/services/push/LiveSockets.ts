@@ -25,11 +25,13 @@ export class LiveSockets {
   }
 
   attach(server: HttpServer): void {
-    // Long polling would need every request of a client to reach the same server.
-    const io = new Server(server, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
+    // The app asks for WebSocket alone, which needs no sticky sessions. Other clients start with long polling by default.
+    const io = new Server(server, { serveClient: false, maxHttpBufferSize: 4096 });
     if (this.pool) {
       io.adapter(
-        createAdapter(this.pool.forAdapter, { errorHandler: err => this.logger.warn({ err }, 'live events between servers were interrupted') })
+        createAdapter(this.pool.forAdapter, {
+          errorHandler: err => this.logger.warn({ err }, 'live events between servers were interrupted'),
+        })
       );
     }
     io.use((socket, next) => {
