@@ -62,11 +62,7 @@ export class OrderSteps {
   }
 
   private async settle(order: StoredOrder): Promise<void> {
-    if (order.status === 'completed') await this.escrow.payOut(order);
-    if (order.status === 'credited') await this.escrow.credit(order);
-    if (order.status === 'refunded' || order.status === 'cancelled') {
-      await this.pairs.setStatus(order.listing_id, 'removed');
-      await this.escrow.refund(order);
-    }
+    if (order.status === 'refunded' || order.status === 'cancelled') await this.pairs.setStatus(order.listing_id, 'removed');
+    if (isFinal(order.status)) await this.escrow.settle(order, order.status);
   }
 }
