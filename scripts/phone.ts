@@ -25,11 +25,12 @@ async function phone({ address = networkAddress() }: { address?: string }): Prom
   const { port } = readSettings(process.env);
   const settings = readSettings({ ...process.env, HOST: address, PUBLIC_URL: `http://${address}:${port}`, ALLOW_TEST_PAYMENTS: '1' });
   const expoPort = await freePort();
+  const reach = address === '127.0.0.1' ? '--localhost' : '--lan';
   const expoRedirectUri = `exp://${address}:${expoPort}/--/signed-in`;
 
   const startExpo = async (): Promise<void> => {
     console.log(`Sign-in returns to ${expoRedirectUri}`);
-    const expo = spawn(process.execPath, [require.resolve('expo/bin/cli', { paths: [APP] }), 'start', '--port', String(expoPort)], {
+    const expo = spawn(process.execPath, [require.resolve('expo/bin/cli', { paths: [APP] }), 'start', reach, '--port', String(expoPort)], {
       cwd: APP,
       stdio: 'inherit',
       env: {

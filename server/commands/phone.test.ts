@@ -7,7 +7,13 @@ const scratch = useScratch();
 
 test("the phone script starts Expo and accepts that server's exact return address, which serve refuses", async () => {
   const DATA_DIR = scratch.folder();
-  const phone = await scratch.serve({ DATA_DIR, CI: '1' }, ['--import', 'tsx', 'scripts/phone.ts', '--address', '127.0.0.1']);
+  const phone = await scratch.serve({ DATA_DIR, CI: '1', EXPO_UNSTABLE_HEADLESS: '1' }, [
+    '--import',
+    'tsx',
+    'scripts/phone.ts',
+    '--address',
+    '127.0.0.1',
+  ]);
   const [, returnAddress, expoHost] = await phone.program.prints(/Sign-in returns to (exp:\/\/([^/]+)\S+)/);
   const register = (server: typeof phone, redirect_uri: string) =>
     sendLogin(server, 'register', newLogin(), beginSignIn({ redirect_uri }).query);
