@@ -64,7 +64,7 @@ export function wireDeals(core: Core, earlier: AccountServices & BrowseServices)
   const payments = withTimeLimit(overrides.payment?.(local) ?? local);
   const ledger = new Ledger(new LedgerRepository(database), clock);
   const escrow = new Escrow(ledger, transfers, clock);
-  const transferSender = new TransferSender(database, transfers, ledger, payments, clock, logger);
+  const transferSender = new TransferSender(database, transfers, ledger, payments, notifier, clock, logger);
 
   const news = new OfferNews(notifier);
   const endings = new OfferEndings(offers, pairs, news, clock);

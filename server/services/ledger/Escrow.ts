@@ -54,16 +54,4 @@ export class Escrow {
     await this.ledger.move(order_id, 'settlement', HELD, [owed, transfer.amount_cents], [creditOf(buyer_id), to_credit_cents]);
     if (transfer.amount_cents > 0) await this.transfers.owe(transfer, this.clock.now());
   }
-
-  payOut(order: PaidOrder): Promise<void> {
-    return this.settle(order, 'completed');
-  }
-
-  refund(order: PaidOrder): Promise<void> {
-    return this.settle(order, 'refunded');
-  }
-
-  credit(order: PaidOrder): Promise<void> {
-    return this.settle(order, 'credited');
-  }
 }

@@ -3,6 +3,7 @@ import type { Transfer, TransferRepository } from '../../repositories/TransferRe
 import type { Clock } from '../../utils/Clock';
 import { drain } from '../../utils/drain';
 import type { Logger } from '../../utils/logger';
+import type { Notifier } from '../inbox/Notifier';
 import type { PaymentService } from '../payment/PaymentService';
 import { type Ledger, owedTo, PROVIDER } from './Ledger';
 
@@ -13,6 +14,7 @@ export class TransferSender {
     private readonly transfers: TransferRepository,
     private readonly ledger: Ledger,
     private readonly payments: PaymentService,
+    private readonly notifier: Notifier,
     private readonly clock: Clock,
     private readonly logger: Logger
   ) {}
@@ -41,8 +43,9 @@ export class TransferSender {
       return this.logger.warn({ err: error, order_id }, 'the provider did not confirm a transfer; it stays owed');
     }
     await this.transactions.run(async () => {
-      if (await this.transfers.markSent(order_id, this.clock.now()))
-        await this.ledger.move(order_id, 'transfer', owedTo(user_id), [PROVIDER, amount_cents]);
+      if (!(await this.transfers.markSent(order_id, this.clock.now()))) return;
+      await this.ledger.move(order_id, 'transfer', owedTo(user_id), [PROVIDER, amount_cents]);
+      this.notifier.orderChanged([user_id], { id: order_id });
     });
   }
 
