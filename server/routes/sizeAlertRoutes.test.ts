@@ -94,7 +94,7 @@ describe('matching', () => {
     const told = () =>
       run(sql`select count(*) as items, count(distinct user_id) as people from notifications where target_id = ${pair.id}`);
     await sizeMatching.finish();
-    expect(await told()).toEqual([{ items: 500, people: 500 }]);
+    expect(await told()).toEqual([{ items: 200, people: 200 }]);
 
     cut.mockRestore();
     await Promise.all([server.restart(), peer.runBackground()]);

@@ -7,7 +7,7 @@ import type { NewPair, SizeAlertRepository } from '../../repositories/SizeAlertR
 import type { Notifier } from '../inbox/Notifier';
 
 /** Small enough that the embedded database, which blocks while it works, answers requests in between. */
-const BATCH = 500;
+const BATCH = 200;
 
 /**
  * Tells those whose alerts match a new pair. The pair stays marked until all are told, and the inbox takes one match
