@@ -27,6 +27,13 @@ export const useNegotiation = (offerId: string): UseQueryResult<Negotiation> =>
     queryFn: ({ signal }) => api.get<Negotiation>(`/offers/${encodeURIComponent(offerId)}`, { signal }),
   });
 
+/** Moves on to each new counter, since only a step's own reply says whether a threshold answered it. */
+export function useFollowedNegotiation(offerId: string): UseQueryResult<Negotiation> {
+  const named = useNegotiation(offerId);
+  const newest = useNegotiation(named.data?.history.at(-1)?.id ?? offerId);
+  return newest.data ? newest : named;
+}
+
 export const useMakeOffer = (onSuccess: (offer: Offer) => void): Action<Offer, NewOffer> =>
   useAction({ run: (offer: NewOffer, options) => api.post<Offer>('/offers', offer, options), onSuccess, refreshes, inlineError: true });
 

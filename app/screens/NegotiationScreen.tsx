@@ -9,7 +9,7 @@ import { Card } from '../components/Card';
 import { PairSummary } from '../components/PairSummary';
 import { NotLoaded } from '../components/QueryView';
 import { Screen } from '../components/Screen';
-import { useNegotiation } from '../hooks/useOffers';
+import { useFollowedNegotiation } from '../hooks/useOffers';
 import type { StackProps } from '../navigation/routes';
 import { newestStep } from '../utils/offerWords';
 import { fitLabel } from '../utils/pairWords';
@@ -57,7 +57,7 @@ function Conversation({ negotiation, navigation, onRefresh }: ConversationProps)
 }
 
 export function NegotiationScreen({ navigation, route }: StackProps<'Negotiation'>): ReactElement {
-  const query = useNegotiation(route.params.id);
+  const query = useFollowedNegotiation(route.params.id);
   if (query.data) return <Conversation negotiation={query.data} navigation={navigation} onRefresh={query.refetch} />;
   return (
     <Screen>

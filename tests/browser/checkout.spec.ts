@@ -9,6 +9,14 @@ import { button, expectAccessible, fillAddress, shown } from './support/steps';
 const sums = (page: Page) => page.getByRole('group', { name: 'Order total' });
 const isPurchase = ({ pathname }: URL) => pathname === '/orders';
 
+/** With no socket, only the page's own requests can tell it anything. */
+async function withoutSocket(opening: Promise<Page>, path: string) {
+  const page = await opening;
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await page.goto(path);
+  return page;
+}
+
 test('a returning buyer pays in three taps from a listing', async ({ server, open }) => {
   const { buyer, pair } = await pairOnSale(server);
   const page = await open(buyer, `/l/${pair.id}`);
@@ -30,6 +38,14 @@ test('a returning buyer pays in three taps from a listing', async ({ server, ope
   expect(await ordersOf(buyer)).toMatchObject([{ status: 'paid', charged_cents: 4600 }]);
   await button(page, 'Back').click();
   await expect(shown(page, 'You bought this pair')).toBeVisible();
+});
+
+test('a double tap on Pay makes one order', async ({ server, open }) => {
+  const { buyer, pair } = await pairOnSale(server);
+  const page = await open(buyer, `/app/checkout/${pair.id}`);
+  await (await readyToPay(page)).dblclick();
+  await expectOrderOpen(page);
+  expect(await ordersOf(buyer)).toHaveLength(1);
 });
 
 test('a first-time buyer adds addresses and chooses one without leaving Checkout', async ({ server, open }) => {
@@ -91,12 +107,8 @@ test('a decline stays on Checkout with the provider’s message, and does not bl
 test('a listing that changes before or during Checkout charges nothing, shows what changed and asks again', async ({ server, open }) => {
   const { seller, buyer, pair } = await pairOnSale(server);
   const edit = async (change: object) => bodyOf(await seller.call('PATCH', `/listings/${pair.id}`, change), 200);
-  const page = await open(buyer, `/l/${pair.id}`);
-  // Without the socket nothing warns the page of the edits.
-  await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.reload();
-  await button(page, 'Buy now').waitFor();
-  await page.waitForLoadState('networkidle');
+  const page = await withoutSocket(open(buyer, '/health'), `/l/${pair.id}`);
+  await expect(button(page, 'Buy now')).toBeVisible();
 
   await edit({ size_value: 9 });
   await button(page, 'Buy now').click();
@@ -135,9 +147,7 @@ test('acceptance 7: of two buyers who pay at once, one has the order and the oth
 
 test('a payment whose reply is lost still ends on its order', async ({ server, open }) => {
   const { buyer, pair } = await pairOnSale(server);
-  const page = await open(buyer, `/app/checkout/${pair.id}`);
-  await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.reload();
+  const page = await withoutSocket(open(buyer, '/health'), `/app/checkout/${pair.id}`);
   await page.route(isPurchase, route => route.fetch().then(() => route.abort()));
 
   await pay(page);
@@ -152,7 +162,7 @@ for (const arrived of [true, false]) {
   }) => {
     const { buyer, pair } = await pairOnSale(server);
     const closed = await open(buyer, `/app/checkout/${pair.id}`);
-    await closed.route(isPurchase, () => undefined);
+    await closed.context().route(isPurchase, () => undefined, { times: 1 });
     const [request] = await Promise.all([closed.waitForRequest(sent => sent.method() === 'POST'), pay(closed)]);
     const page = await closed.context().newPage();
     await closed.close();

@@ -25,7 +25,7 @@ test('acceptance 4: an offer of $15 on a $40 pair is refused, and one of $20 rea
   await button(buying, 'Send offer').click();
   await expect(tab(buying, 'Sent')).toHaveAttribute('aria-selected', 'true');
   await expect(shown(buying, 'Waiting for an answer')).toBeVisible();
-  await expect(selling.getByRole('group', { name: 'Bea' })).toContainText(/Bea offered\$20.*Your turn/);
+  await expect(selling.getByRole('group', { name: 'Bea' })).toContainText(/BeaTheir offer\$20.*Your turn/);
 });
 
 test('the offer sheet suggests amounts, adds up as one types, and shows the usual range from the fifth sale', async ({ server, open }) => {
@@ -125,7 +125,7 @@ test('a seller sees rival offers together, best first, and is told that acceptin
   await tab(selling, 'Offers, 3').click();
   await expect(selling.getByRole('group', { name: /Blue sneakers|Red boots/ })).toHaveText([/3 offers, best first/, /You declined/]);
   const rivals = selling.getByRole('group', { name: 'Blue sneakers' }).getByRole('group');
-  await expect(rivals).toHaveText([/Cal offered\$34/, /Bea offered\$30/, /Dee offered\$25/]);
+  await expect(rivals).toHaveText([/CalTheir offer\$34/, /BeaTheir offer\$30/, /DeeTheir offer\$25/]);
   await expectAccessible(selling);
 
   await button(rivals.nth(1), 'Accept').click();

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useListing } from '../../hooks/useListing';
+import { MoreInSize } from '../pairs/MoreInSize';
 
 interface JustSoldProps {
   listingId: string;
@@ -14,14 +16,16 @@ interface JustSoldProps {
   quote: Quote | undefined;
 }
 
-export function JustSold({ message }: JustSoldProps): ReactElement {
+export function JustSold({ listingId, message, quote }: JustSoldProps): ReactElement {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
+  const pair = useListing(listingId).data ?? quote?.pair;
   const browse = (): void => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
 
   return (
     <Screen footer={<Button label={t('gone.browse')} onPress={browse} />}>
       <EmptyState icon="sell" title={message} hint={t('gone.hint')} />
+      {pair && <MoreInSize pair={pair} />}
     </Screen>
   );
 }

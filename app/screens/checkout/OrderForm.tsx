@@ -42,6 +42,7 @@ export function OrderForm({ quote, addresses, purchase }: OrderFormProps): React
   const { pair, held_until } = quote;
   const address = addresses.find(({ id }) => id === addressId) ?? addresses.at(0);
   const checking = fate?.status === 'checking';
+  const declined = hasCode(failure, 'payment_declined');
   const changed = changes.length > 0;
   const hasNews = changed || !!failure || !!fate;
 
@@ -70,15 +71,13 @@ export function OrderForm({ quote, addresses, purchase }: OrderFormProps): React
   return (
     <Screen scrollRef={scroll} footer={footer}>
       {fate && <FateBanner fate={fate} title={pair.title} />}
-      {failure && (
-        <Banner tone="error" title={hasCode(failure, 'payment_declined') ? t('declined') : undefined} message={messageOf(failure)} />
-      )}
+      {failure && <Banner tone="error" title={declined ? t('declined') : undefined} message={messageOf(failure)} />}
       {changed && <Banner tone="warning" title={t('changed.heading')} message={changes.join('\n')} />}
-      {quote.paying && !fate && !paying && <Banner message={t('underWay')} />}
+      {quote.paying && !hasNews && !paying && <Banner message={t('underWay')} />}
       <Card>
         <PairSummary photoId={pair.cover_id} title={pair.title} detail={pairDetail(pair)}>
           <Text variant="small" color="quiet">
-            {conditionName(pair.condition)}
+            {t('condition', { condition: conditionName(pair.condition) })}
           </Text>
         </PairSummary>
         {!!held_until && (

@@ -1,7 +1,7 @@
 import type { Address } from '@outgrown/rules/api/accounts';
 import type { Quote } from '@outgrown/rules/api/checkout';
 import { dollars } from '@outgrown/rules/money';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -12,6 +12,9 @@ import { Text } from '../../components/Text';
 import { useOnline } from '../../contexts/online';
 import { fitLabel } from '../../utils/pairWords';
 import { oneLine } from './ShipTo';
+
+/** The pay button appears where Checkout's own was, so the second half of a double tap must not reach it. */
+const DOUBLE_TAP_MS = 350;
 
 interface PaymentSheetProps {
   terms: Quote;
@@ -25,6 +28,12 @@ interface PaymentSheetProps {
 export function PaymentSheet({ terms, address, paying, onPay, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation('checkout');
   const online = useOnline();
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const { pair, charged_cents, credit_used_cents, test_payments } = terms;
   const amount = dollars(charged_cents, true);
   const byCard = charged_cents > 0;
@@ -33,7 +42,7 @@ export function PaymentSheet({ terms, address, paying, onPay, onClose }: Payment
   const footer = (
     <>
       {!online && <IconNote icon="cloud-off">{t('offline')}</IconNote>}
-      <Button label={label} icon="lock" variant="pay" busy={paying} disabled={!online && !paying} onPress={onPay} />
+      <Button label={label} icon="lock" variant="pay" busy={paying} disabled={!armed || (!online && !paying)} onPress={onPay} />
     </>
   );
 

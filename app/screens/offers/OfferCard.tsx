@@ -14,7 +14,6 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
 import type { OfferGroup } from '../../utils/offerGroups';
-import { stepHeadline } from '../../utils/offerWords';
 import { fitLabel } from '../../utils/pairWords';
 import { OfferStanding } from './OfferStanding';
 
@@ -60,12 +59,10 @@ export function OfferCard({ offers, buttonsFor, onOpen }: OfferCardProps): React
             <View style={styles.who}>
               <Avatar user={offer.other_person} size={32} />
               <View style={styles.headline}>
-                <Text numberOfLines={2}>{stepHeadline(offer, offer.your_side, offer.other_person.display_name)}</Text>
-                {offer.from_role === offer.your_side && (
-                  <Text variant="caption" color="quiet" numberOfLines={1}>
-                    {t('step.to', { name: offer.other_person.display_name })}
-                  </Text>
-                )}
+                <Text numberOfLines={1}>{offer.other_person.display_name}</Text>
+                <Text variant="caption" color="quiet">
+                  {t(`whose.${offer.parent_offer_id ? 'counter' : 'offer'}.${offer.from_role === offer.your_side ? 'yours' : 'theirs'}`)}
+                </Text>
               </View>
               <Text variant="title" color={isOpenOffer(offer) || offer.order_id ? 'primary' : 'quiet'}>
                 {dollars(offer.amount_cents)}
