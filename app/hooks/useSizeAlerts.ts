@@ -30,13 +30,13 @@ export function useSaveSizeAlert({ inlineError = false } = {}): Action<SizeAlert
   });
 }
 
-export function useDeleteSizeAlert({ inlineError = false } = {}): Action<void, string> {
+export function useDeleteSizeAlert(): Action<void, string> {
   const client = useQueryClient();
   return useAction({
     run: (id: string) => api.delete(`/size-alerts/${id}`),
     onSuccess: (_, id) => client.setQueryData<SizeAlert[]>(queryKeys.sizeAlerts, all => all?.filter(alert => alert.id !== id)),
     refreshes: [queryKeys.sizeAlerts],
-    inlineError,
+    inlineError: true,
   });
 }
 

@@ -24,3 +24,16 @@ export const byMostPairs = (counts: Record<string, number> = {}): string[] =>
   Object.entries(counts)
     .sort(([a, pairsOfA], [b, pairsOfB]) => pairsOfB - pairsOfA || a.localeCompare(b))
     .map(([brand]) => brand);
+
+const LONGEST_BRAND_WORDS = 3;
+
+/** The brands that the end of a search may be the start of, and the search without that end. */
+export function brandsBegunIn(search: string, brands: readonly string[]): { brands: string[]; rest: string } {
+  const words = search.trim().split(/\s+/);
+  for (let from = Math.max(0, words.length - LONGEST_BRAND_WORDS); from < words.length; from++) {
+    const end = words.slice(from).join(' ');
+    const begun = end.length > 1 ? suggestBrands(end, brands) : [];
+    if (begun.length > 0) return { brands: begun, rest: words.slice(0, from).join(' ') };
+  }
+  return { brands: [], rest: search };
+}

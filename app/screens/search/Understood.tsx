@@ -1,0 +1,87 @@
+import type { SearchChip } from '@outgrown/rules/api/browse';
+import { sizeKey } from '@outgrown/rules/sizes';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import type { PairResults } from '../../hooks/usePairResults';
+import { priceRangeLabel } from '../../utils/choiceWords';
+import { groupName, sizeLabel, widthName } from '../../utils/pairWords';
+import { space } from '../../utils/theme';
+import { ChipSection } from './ChipSection';
+
+function labelOf(chip: SearchChip, t: TFunction<'browse'>): string {
+  switch (chip.kind) {
+    case 'size':
+      return chip.sizes.map(sizeLabel).join(t('empty.or')) || chip.words;
+    case 'size_group':
+      return groupName(chip.size_system);
+    case 'width':
+      return widthName(chip.width);
+    case 'price':
+      return priceRangeLabel(chip);
+    case 'brand':
+      return chip.brand;
+    case 'spelling':
+      return t('search.spelling', { corrected: chip.corrected, words: chip.words });
+  }
+}
+
+/** What the server read in the search, each part removable, and a question where a number names two sizes. */
+export function Understood({
+  results,
+  current,
+  onSearch,
+}: {
+  results: PairResults;
+  current: boolean;
+  onSearch: (text: string) => void;
+}): ReactElement | null {
+  const { t } = useTranslation('browse');
+  const { understood, counts } = results;
+  const sizeChips = understood.filter(chip => chip.kind === 'size');
+  // A chip carries a whole search, so one from before the last keystrokes would undo them.
+  const searchFor = (text: string) => (): void => {
+    if (current) onSearch(text);
+  };
+  if (understood.length === 0) return null;
+
+  return (
+    <>
+      <ChipSection title={t('search.understood')}>
+        {understood.map((chip, index) => (
+          <Chip key={index} label={labelOf(chip, t)} removable onPress={searchFor(chip.q_without)} />
+        ))}
+      </ChipSection>
+      {sizeChips.map(({ words, sizes, q_without }, index) =>
+        sizes.length === 0 ? (
+          <Banner
+            key={index}
+            tone="warning"
+            message={t('search.noSuchSize', { words })}
+            actions={[{ label: t('search.withoutSize'), onPress: searchFor(q_without) }]}
+            style={styles.banner}
+          />
+        ) : (
+          sizes.length > 1 && (
+            <ChipSection key={index} title={t('search.which', { words })}>
+              {sizes.map(size => (
+                <Chip
+                  key={size.q}
+                  icon="straighten"
+                  label={sizeLabel(size)}
+                  count={counts?.size[sizeKey(size)] ?? 0}
+                  onPress={searchFor(size.q)}
+                />
+              ))}
+            </ChipSection>
+          )
+        )
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: space.sm + space.xs, marginVertical: space.xs } });

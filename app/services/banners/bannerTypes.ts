@@ -1,0 +1,14 @@
+import type { InboxItem } from '@outgrown/rules/api/inbox';
+
+export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
+
+/** The system's own notifications. */
+export interface DeviceBanners {
+  permission: () => Promise<Permission>;
+  ask: () => Promise<Permission>;
+  /** Having none is normal: a browser has none, nor has Android without Firebase. */
+  token: () => Promise<string | undefined>;
+  show: (item: InboxItem) => Promise<void>;
+  /** Returns how to stop listening. */
+  onTap: (open: (item: InboxItem) => void) => () => void;
+}
