@@ -12,9 +12,9 @@ import { TrackingLine } from '../../components/TrackingLine';
 
 export function DeliveryCard({ order, onCorrect }: { order: Order; onCorrect?: () => void }): ReactElement | null {
   const { t } = useTranslation('orders');
+  if (isFinal(order.status) && !order.tracking) return null;
   // An unfinished order always has an address, unless it was read from the device's cache.
   const addressed = order.ship_to !== null || !isFinal(order.status);
-  if (!addressed && !order.tracking) return null;
 
   return (
     <Card title={t('shipping.title')}>

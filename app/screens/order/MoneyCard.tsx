@@ -11,7 +11,7 @@ export function MoneyCard({ order, side }: { order: Order; side: Side }): ReactE
   const { t } = useTranslation('orders');
   const settled = isFinal(order.status) ? settlementOf(order, order.status) : undefined;
   const transfer = order.transfer_status ?? 'owed';
-  const earning = side === 'seller' && settled?.to_seller_cents !== 0;
+  const earning = side === 'seller' && order.status !== 'claimed' && settled?.to_seller_cents !== 0;
   const parts: [label: string, cents: number | undefined][] =
     side === 'seller'
       ? [[t(`money.payout.${transfer}`), settled?.to_seller_cents]]

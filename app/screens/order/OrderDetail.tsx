@@ -68,8 +68,8 @@ export function OrderDetail({ order, onRefresh }: { order: Order; onRefresh: () 
         </Text>
         <Text color="quiet">{t(`standing.${side}.${status}.body`, facts)}</Text>
       </Card>
-      {status === 'completed' && <RatingCard order={order} side={side} />}
       {order.claim && <ClaimCard claim={order.claim} />}
+      {status === 'completed' && <RatingCard order={order} side={side} />}
       <Card>
         <SplitRow
           end={
