@@ -19,7 +19,7 @@ const filesIn = folder =>
 
 function hashSources() {
   const hash = createHash('sha256');
-  for (const file of [...filesIn(APP), ...filesIn(path.join(ROOT, 'rules')), path.join(ROOT, 'package.json'), __filename]) {
+  for (const file of [...filesIn(APP), ...filesIn(path.join(ROOT, 'rules')), path.join(ROOT, 'package-lock.json'), __filename]) {
     hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
   }
   return hash.digest('hex');

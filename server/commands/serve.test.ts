@@ -1,4 +1,4 @@
-import { mkdirSync, statSync } from 'node:fs';
+import { chmodSync, mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { outgrown, type ServeProcess, useScratch } from '../../tests/support/command';
@@ -56,6 +56,14 @@ test('operator commands work through the running server, and with none', async (
   expect(together).toMatchObject([{ code: 0 }, { code: 0, stdout: 'The audit is clean.\n' }, { code: 0 }]);
   await server.start();
   expect(await isAgent()).toBe(false);
+});
+
+test('a command in the wrong folder says so, and a shared folder is not made private', async () => {
+  const shared = scratch.folder();
+  chmodSync(shared, 0o1777);
+  const answers = await Promise.all([outgrown(['audit'], { DATA_DIR: shared }), outgrown(['serve'], { DATA_DIR: shared })]);
+  expect(answers).toMatchObject(['no Outgrown data', 'is shared'].map(words => ({ code: 1, stderr: expect.stringContaining(words) })));
+  expect(statSync(shared).mode & 0o777).toBe(0o777);
 });
 
 test('audit exits 1 and names the order whose money is wrong', async () => {

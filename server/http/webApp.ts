@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
+import { ifMissing } from '../utils/ifMissing';
 import { WEB_APP_FOLDER } from '../utils/packagePaths';
 import type { Api } from './Api';
 
@@ -13,12 +14,7 @@ const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** The web app's page, or a plain one that says how to build it. Both have a `</head>` to put tags before. */
 export async function readWebPage(): Promise<string> {
-  try {
-    return await readFile(path.join(WEB_APP_FOLDER, 'index.html'), 'utf8');
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return NOT_BUILT;
-    throw error;
-  }
+  return (await readFile(path.join(WEB_APP_FOLDER, 'index.html'), 'utf8').catch(ifMissing)) ?? NOT_BUILT;
 }
 
 export const sendPage = (reply: FastifyReply, html: string): FastifyReply =>

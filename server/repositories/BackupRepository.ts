@@ -54,11 +54,17 @@ export class BackupRepository {
     return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
   }
 
-  /** Every record belongs to an account. The lock keeps the answer true until the transaction ends. */
+  /** The locks keep the answer true until the transaction ends. Data in use is turned down before any is taken. */
   async lockIfEmpty(): Promise<boolean> {
-    if (await this.hasRows('users')) return false;
-    await this.database.sql.execute(sql`lock table users`);
-    return !(await this.hasRows('users'));
+    const tables = (await this.tables()).map(table => sql.identifier(table.name));
+    const anyRow = sql`select 1 where ${sql.join(
+      tables.map(table => sql`exists (select from ${table})`),
+      sql` or `
+    )}`;
+    const isEmpty = async (): Promise<boolean> => (await this.database.sql.execute(anyRow)).rows.length === 0;
+    if (!(await isEmpty())) return false;
+    await this.database.sql.execute(sql`lock table ${sql.join(tables, sql`, `)}`);
+    return isEmpty();
   }
 
   /** Runs `load` on empty tables of schema `version`, then checks every reference and migrates the rest of the way. */
@@ -74,11 +80,7 @@ export class BackupRepository {
         format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as after
       from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
     await this.runAll(steps.map(step => step.before));
-    const tables = await this.tables();
-    for (const { name } of tables) {
-      if (await this.hasRows(name)) await this.database.sql.execute(sql`delete from ${sql.identifier(name)}`);
-    }
-    await load(tables);
+    await load(await this.tables());
     await this.runAll(['set constraints all immediate', ...steps.map(step => step.after), ...migrations.slice(version).flat(), 'analyze']);
   }
 
@@ -99,10 +101,6 @@ export class BackupRepository {
     for (const [name, value] of Object.entries(sequences)) {
       await this.database.sql.execute(sql`select setval(quote_ident(${name}), ${value}::text::bigint)`);
     }
-  }
-
-  private async hasRows(table: string): Promise<boolean> {
-    return (await this.database.sql.execute(sql`select 1 from ${sql.identifier(table)} limit 1`)).rows.length > 0;
   }
 
   private async runAll(statements: string[]): Promise<void> {

@@ -21,6 +21,7 @@ export class Acknowledged {
 }
 
 const GIVE_UP_AFTER_MS = 120_000;
+const ONE_TRY_MS = 20_000;
 const TRACKING = { carrier: 'usps', tracking: '9400111201080805483016' };
 const DECISIONS = { refund: 'refunded', credit: 'credited', reject: 'completed' };
 
@@ -109,17 +110,18 @@ export class Traffic {
   private async send(dice: Dice, { token }: Member, method: string, path: string, body?: unknown, persist = true) {
     const headers = { 'idempotency-key': randomUUID() };
     const deadline = Date.now() + GIVE_UP_AFTER_MS;
+    const failures = new Set<string>();
     for (let repeated = false; Date.now() < deadline; repeated = true) {
-      const lost = { status: 503 } as Answer;
       const answer = await dice
         .pick(this.servers)
-        .call(method, path, { token, body, headers, signal: AbortSignal.timeout(GIVE_UP_AFTER_MS) })
-        .catch(() => lost);
+        .call(method, path, { token, body, headers, signal: AbortSignal.timeout(ONE_TRY_MS) })
+        .catch(error => ({ status: 503, body: String(error.cause ?? error) }) as Answer);
       if (method === 'POST' && answer.status < 300) this.acknowledged.writes++;
       if (answer.status !== 503 || !persist) return { ...answer, repeated };
+      failures.add(JSON.stringify(answer.body));
       if (!repeated) this.repeats++;
       await sleep(50);
     }
-    throw new Error(`${method} ${path} was never answered`);
+    throw new Error(`${method} ${path} was never answered: ${[...failures].join(', ')}`);
   }
 }

@@ -46,10 +46,18 @@ async function gather(servers: ServeProcess[], env: Record<string, string>) {
   return new Traffic(servers, traders, agent);
 }
 
-async function killRepeatedly(servers: ServeProcess[], cluster: PostgresCluster | undefined, failed: () => boolean) {
+async function killRepeatedly(
+  servers: ServeProcess[],
+  cluster: PostgresCluster | undefined,
+  { acknowledged }: Traffic,
+  failed: () => boolean
+) {
   const dice = new Dice(`${options.seed} kills`);
   for (let kill = 0; kill < options.kills && !failed(); kill++) {
-    await sleep(100 + dice.below(900));
+    // Counted in writes, so that a kill lands amid trading however slow the machine is.
+    const writes = acknowledged.writes + 5 + dice.below(80);
+    while (acknowledged.writes < writes && !failed()) await sleep(5);
+    await sleep(dice.below(50));
     if (cluster && kill % KILLS_A_POSTGRES_RESTART === 1) {
       await cluster.crash();
       await cluster.start();
@@ -76,7 +84,7 @@ async function trial(cluster?: PostgresCluster) {
       const dice = new Dice(`${options.seed} ${n}`);
       while (trading) await traffic.story(dice).catch(fault => faults.push(fault));
     });
-    await killRepeatedly(servers, cluster, () => faults.length > 0).finally(() => (trading = false));
+    await killRepeatedly(servers, cluster, traffic, () => faults.length > 0).finally(() => (trading = false));
     await Promise.all(stories);
     if (faults.length > 0) throw new AggregateError(faults, servers.map(server => server.program.stderr.slice(-3000)).join('\n'));
     await operate(env, 'audit');

@@ -37,7 +37,7 @@ export class BackupReader {
   async read(file: string, showProgress: ShowProgress): Promise<Tally> {
     const tally = { records: 0, photos: 0 };
     const report = tallyReporter(tally, showProgress);
-    const photos: string[] = [];
+    const photos = new Set<string>();
 
     const load = async (entries: Entries, tables: StoredTable[]): Promise<void> => {
       let summary: string | undefined;
@@ -47,7 +47,7 @@ export class BackupReader {
         const photo = path.join(this.photoDir, ...rest);
         if (table) tally.records += await this.store.insert(table, String(content));
         else if (kind === 'photos' && photo.startsWith(this.photoDir + path.sep)) {
-          tally.photos = photos.push(photo);
+          tally.photos = photos.add(photo).size;
           await mkdir(path.dirname(photo), { recursive: true, mode: 0o700 });
           await writeFile(photo, content, { mode: 0o600, flush: true });
         } else if (name === SUMMARY) summary = String(content);
@@ -57,7 +57,7 @@ export class BackupReader {
       const expected = summarySchema.safeParse(JSON.parse(summary ?? 'null')).data;
       if (expected?.records !== tally.records || expected.photos !== tally.photos) throw damaged(file);
       await this.store.setSequences(expected.sequences);
-      for (const folder of new Set(photos.flatMap(photo => [path.dirname(photo), this.photoDir]))) await syncPath(folder);
+      for (const folder of new Set([...photos].flatMap(photo => [path.dirname(photo), this.photoDir]))) await syncPath(folder);
     };
 
     await this.transactions.run(async () => {

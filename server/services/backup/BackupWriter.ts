@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { readdir, readFile, rename, rm } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -8,14 +8,11 @@ import { pack } from 'tar-stream';
 import type { Transactions } from '../../database/Database';
 import type { BackupRepository, Sequences } from '../../repositories/BackupRepository';
 import type { Clock } from '../../utils/Clock';
+import { ifMissing } from '../../utils/ifMissing';
 import { syncPath } from '../../utils/syncPath';
 import { MANIFEST, type ShowProgress, SUMMARY, type Tally, tallyReporter } from './backupFormat';
 
 type AddEntry = (name: string, content: string | Buffer) => Promise<void>;
-
-const unlessGone = (error: NodeJS.ErrnoException): undefined => {
-  if (error.code !== 'ENOENT') throw error;
-};
 
 export class BackupWriter {
   constructor(
@@ -52,20 +49,23 @@ export class BackupWriter {
   private async fill(add: AddEntry, showProgress: ShowProgress): Promise<Tally> {
     const tally = { records: 0, photos: 0 };
     const report = tallyReporter(tally, showProgress);
-    const copied = new Set<string>();
+    const copiedBytes = new Map<string, number>();
 
     const addNewPhotos = async (folder = ''): Promise<void> => {
-      for (const entry of (await readdir(path.join(this.photoDir, folder), { withFileTypes: true }).catch(unlessGone)) ?? []) {
+      for (const entry of (await readdir(path.join(this.photoDir, folder), { withFileTypes: true }).catch(ifMissing)) ?? []) {
         const name = path.posix.join(folder, entry.name);
         if (entry.isDirectory()) await addNewPhotos(name);
-        else if (!copied.has(name)) await addPhoto(name);
+        else await addPhoto(name);
       }
     };
     const addPhoto = async (name: string): Promise<void> => {
-      const content = await readFile(path.join(this.photoDir, name)).catch(unlessGone);
+      const file = path.join(this.photoDir, name);
+      // One that was still being written when it was copied is copied again, and the later copy wins.
+      if (copiedBytes.has(name) && copiedBytes.get(name) === (await stat(file).catch(ifMissing))?.size) return;
+      const content = await readFile(file).catch(ifMissing);
       if (!content) return;
       await add(`photos/${name}`, content);
-      tally.photos = copied.add(name).size;
+      tally.photos = copiedBytes.set(name, content.length).size;
       report();
     };
     const addRecords = async (): Promise<Sequences> => {

@@ -9,6 +9,7 @@ import { makeHistory } from '../../../tests/support/history';
 import { TestServer, useTestServer } from '../../../tests/support/TestServer';
 import { knownSchemaVersion } from '../../database/schemaVersion';
 import { BackupRepository } from '../../repositories/BackupRepository';
+import { BackupWriter } from './BackupWriter';
 
 const source = useTestServer();
 const folder = useScratch().folder();
@@ -95,6 +96,19 @@ test('data that is not empty is refused', async () => {
 
 test('a backup that cannot be written says why', async () => {
   await expect(source.services.backups.write(path.join(folder, 'no/such/folder'), quietly)).rejects.toThrow('no such file');
+});
+
+test('a photo that is half written when the backup first meets it is whole in the backup', async () => {
+  const photo = path.join(source.settings.photoDir, 'growing.jpg');
+  const store = new BackupRepository(source.database);
+  const finishThenSnapshot = <T>(work: () => Promise<T>) => (writeFileSync(photo, 'half and half'), source.database.snapshot(work));
+  writeFileSync(photo, 'half');
+  const growing = path.join(folder, 'growing.tar.gz');
+  await new BackupWriter({ snapshot: finishThenSnapshot }, store, source.settings.photoDir, source.clock).write(growing, quietly);
+  await onEmptyServer(async server => {
+    await server.services.restores.read(growing, quietly);
+    expect(readFileSync(path.join(server.settings.photoDir, 'growing.jpg'), 'utf8')).toBe('half and half');
+  });
 });
 
 test('a backup taken while people trade balances, and has the photo of every pair', async () => {

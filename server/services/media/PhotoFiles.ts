@@ -2,16 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { PhotoPurpose } from '@outgrown/rules/states';
+import { ifMissing } from '../../utils/ifMissing';
 import { syncPath } from '../../utils/syncPath';
 import type { PhotoSize, Renditions } from './PhotoEncoder';
 
 const SIZES = ['full', 'thumb'] as const;
 const ENDINGS = { full: '.jpg', thumb: '.thumb.webp' };
 const STALE_UPLOAD_MS = 60 * 60_000;
-
-function ifMissing(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
-}
 
 /** Claim photos have a folder of their own, so that any other can be served without asking the database. */
 export class PhotoFiles {
