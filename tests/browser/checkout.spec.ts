@@ -162,11 +162,14 @@ for (const arrived of [true, false]) {
   }) => {
     const { buyer, pair } = await pairOnSale(server);
     const closed = await open(buyer, `/app/checkout/${pair.id}`);
-    await closed.context().route(isPurchase, () => undefined, { times: 1 });
-    const [request] = await Promise.all([closed.waitForRequest(sent => sent.method() === 'POST'), pay(closed)]);
+    const confirm = await readyToPay(closed);
+    // Kept back inside the page, since Chromium lets an intercepted request go when its page closes.
+    await closed.evaluate('void (XMLHttpRequest.prototype.send = body => { window.unsent ??= body; })');
+    await confirm.click();
+    const purchase = await (await closed.waitForFunction<string>('window.unsent')).jsonValue();
     const page = await closed.context().newPage();
     await closed.close();
-    if (arrived) bodyOf(await buyer.call('POST', '/orders', request.postDataJSON()), 201);
+    if (arrived) bodyOf(await buyer.call('POST', '/orders', JSON.parse(purchase)), 201);
 
     await page.goto('/');
     if (arrived) {

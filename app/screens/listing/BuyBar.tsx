@@ -12,8 +12,14 @@ import { takeHomeText } from '../../utils/offerWords';
 import { MakeOfferSheet } from '../offers/MakeOfferSheet';
 import { StandingRow, type StandingRowProps } from './StandingRow';
 
+interface BuyBarProps {
+  listing: Listing;
+  /** Buy now names the price, for a screen that shows other amounts too. */
+  priced?: boolean;
+}
+
 /** The footer of a pair for anyone but its seller: where they stand, and what they can do. */
-export function BuyBar({ listing }: { listing: Listing }): ReactElement {
+export function BuyBar({ listing, priced }: BuyBarProps): ReactElement {
   const { t } = useTranslation('offers');
   const navigation = useNavigation();
   const disabled = !useOnline();
@@ -40,7 +46,7 @@ export function BuyBar({ listing }: { listing: Listing }): ReactElement {
       return { title: t(`standing.${key}.title`, words), detail: t(`standing.${key}.detail`, words) };
     };
     const onPress = offer ? (): void => navigation.navigate('Negotiation', { id: offer.id }) : undefined;
-    const buyNow = checkOut(t('action.buy'));
+    const buyNow = checkOut(priced || offer ? t('action.buyAt', { price: dollars(listing.price_cents) }) : t('action.buy'));
 
     if (order_id)
       return {
@@ -54,7 +60,7 @@ export function BuyBar({ listing }: { listing: Listing }): ReactElement {
     if (!offer)
       return { buttons: [{ label: t('action.offer'), variant: 'secondary', disabled, onPress: () => setOffering(true) }, buyNow] };
 
-    const atFullPrice: ButtonProps = { ...buyNow, label: t('action.buyAt', { price: dollars(listing.price_cents) }), variant: 'secondary' };
+    const atFullPrice: ButtonProps = { ...buyNow, variant: 'secondary' };
     if (offer.from_role === 'buyer')
       return { row: { ...say('waiting'), icon: 'hourglass-top', tone: 'info', onPress }, buttons: [atFullPrice] };
     return {

@@ -1,3 +1,4 @@
+import type { PairCard } from '@outgrown/rules/api/listings';
 import type { Offer } from '@outgrown/rules/api/offers';
 import { sizeKey } from '@outgrown/rules/sizes';
 import { useNavigation } from '@react-navigation/native';
@@ -9,22 +10,26 @@ import { useListing } from '../../hooks/useListing';
 import { sizePhrase } from '../../utils/pairWords';
 import { BuyBar } from '../listing/BuyBar';
 
-function BuyAfterAll({ listingId }: { listingId: string }): ReactElement | null {
-  const { data: listing } = useListing(listingId);
-  return listing ? <BuyBar listing={listing} /> : null;
+function LookElsewhere({ pair }: { pair: PairCard }): ReactElement {
+  const { t } = useTranslation('offers');
+  const browseWith = useBrowseWith();
+  return <Button label={t('next.browse', { size: sizePhrase(pair) })} onPress={() => browseWith({ size: [sizeKey(pair)] })} />;
+}
+
+function TryAgain({ pair }: { pair: PairCard }): ReactElement | null {
+  const { data: listing, isFetching } = useListing(pair.id);
+  if (!listing && isFetching) return null;
+  const withinReach = listing && (listing.status === 'active' || listing.standing.held_for_you || listing.standing.order_id);
+  return withinReach ? <BuyBar listing={listing} priced /> : <LookElsewhere pair={pair} />;
 }
 
 /** What can be done once an offer has ended without a sale. */
 export function NextMove({ offer: { your_side, pair } }: { offer: Offer }): ReactElement {
   const { t } = useTranslation('offers');
   const navigation = useNavigation();
-  const browseWith = useBrowseWith();
-  const gone = pair.status === 'sold' || pair.status === 'removed';
+  const removed = pair.status === 'removed';
 
-  if (your_side === 'buyer' && !gone) return <BuyAfterAll listingId={pair.id} />;
-  if (your_side === 'buyer')
-    return <Button label={t('next.browse', { size: sizePhrase(pair) })} onPress={() => browseWith({ size: [sizeKey(pair)] })} />;
-  if (pair.status === 'removed')
-    return <Button label={t('next.myListings')} variant="secondary" onPress={() => navigation.navigate('MyListings')} />;
+  if (your_side === 'buyer') return removed ? <LookElsewhere pair={pair} /> : <TryAgain pair={pair} />;
+  if (removed) return <Button label={t('next.myListings')} variant="secondary" onPress={() => navigation.navigate('MyListings')} />;
   return <Button label={t('next.listing')} variant="secondary" onPress={() => navigation.navigate('Listing', { id: pair.id })} />;
 }

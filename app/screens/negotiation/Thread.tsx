@@ -18,6 +18,7 @@ export function Thread({ negotiation }: { negotiation: Negotiation }): ReactElem
   const { history, your_side, other_person } = negotiation;
   const name = other_person.display_name;
   const newest = newestStep(negotiation);
+  const stands = newest.status === 'pending' || newest.status === 'accepted';
   const accepter = newest.automatic ? 'automatically' : newest.from_role === your_side ? 'them' : 'you';
 
   const bubble = (step: OfferStep): ReactElement => {
@@ -28,7 +29,11 @@ export function Thread({ negotiation }: { negotiation: Negotiation }): ReactElem
         {!mine && <Avatar user={other_person} size={32} />}
         <View accessible style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
           <Text variant="small">{stepHeadline(step, your_side, name)}</Text>
-          <Text variant={current ? 'display' : 'heading'} color={current ? 'primary' : 'quiet'} style={!current && styles.replaced}>
+          <Text
+            variant={current ? 'display' : 'heading'}
+            color={current && stands ? 'primary' : 'quiet'}
+            style={!current && styles.replaced}
+          >
             {dollars(step.amount_cents)}
           </Text>
           <Text variant="caption" color="quiet">

@@ -90,7 +90,6 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
           })}
         </Text>
       </PairSummary>
-      <SuggestionChips suggestions={suggestions} chosen={cents} onChoose={chosen => type(amountText(chosen))} />
       <MoneyField
         label={t(`amount.label.${kind}`)}
         hint={hint}
@@ -100,6 +99,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
         onSubmitEditing={send}
         returnKeyType="send"
       />
+      <SuggestionChips suggestions={suggestions} chosen={cents} onChoose={chosen => type(amountText(chosen))} />
       <PriceGuideNote guide={guide} />
       <IconNote icon="schedule">{t(`amount.terms.${side}`, { hours: OFFER_HOURS })}</IconNote>
     </Sheet>
