@@ -40,7 +40,7 @@ test('acceptance 11: a link opens its pair from a cold start, after sign-in if n
   const pair = await listPair(server, await signUp(server), { title: 'Linked loafers' });
   const phone = launch(`https://shoes.example/l/${pair.id}`);
   await phone.signUp();
-  await phone.find('heading', 'Linked loafers');
+  await phone.sees('Linked loafers');
 
   if (Platform.OS === 'android') phone.pressBack();
   else await phone.tap('Back');
@@ -57,10 +57,10 @@ test('a link that comes while the app is open is followed, even from Welcome', a
   await phone.find('button', 'Sign in or create account');
   phone.openLink(`outgrown://l/${first.id}`);
   await phone.signUp();
-  await phone.find('heading', 'First pair');
+  await phone.sees('First pair');
 
   phone.openLink(`https://shoes.example/l/${second.id}`);
-  await phone.find('heading', 'Second pair');
+  await phone.sees('Second pair');
 });
 
 test('with notifications denied, Size alerts says so and offers Settings', async () => {

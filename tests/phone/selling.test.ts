@@ -33,7 +33,7 @@ test.each([
     await phone.type('Price', '24,50');
     await phone.type('Shipping', '5');
     await phone.tap('Publish');
-    await phone.find('heading', 'Green high-tops');
+    await phone.sees('Green high-tops');
 
     const [listing] = (await seller.call('GET', '/me/listings')).body.items;
     expect(listing).toMatchObject({ size_system: 'big_kid', size_value: 4, brand: 'Nike', condition: 'like_new', price_cents: 2450 });

@@ -2,6 +2,8 @@
 import { createHash, randomFillSync } from 'node:crypto';
 import { device, outside, type Permission } from './device';
 
+type Done = (errors: null, result?: unknown) => void;
+
 const mockDevice = device;
 const mockAsk = (permission: Permission) => async () => {
   const granted = !device.denied.has(permission);
@@ -31,6 +33,7 @@ Object.assign(globalThis.expo.modules, {
       return { type: 'opened' };
     },
   },
+  ExpoSharing: { shareAsync: async (url: string) => void device.shared.push(url) },
   ExponentImagePicker: {
     requestCameraPermissionsAsync: mockAsk('camera'),
     requestMediaLibraryPermissionsAsync: mockAsk('library'),
@@ -71,7 +74,6 @@ jest.mock('expo-notifications', () => ({
 }));
 
 jest.mock('@react-native-async-storage/async-storage/lib/commonjs/RCTAsyncStorage', () => {
-  type Done = (errors: null, result?: unknown) => void;
   const { storage } = mockDevice;
   return {
     multiGet: (keys: string[], done: Done) =>
@@ -120,6 +122,11 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
       return { remove: () => (mockDevice.listeners.back = mockDevice.listeners.back.filter(other => other !== handler)) };
     },
   },
+}));
+
+jest.mock('react-native/Libraries/Share/NativeShareModule', () => ({
+  __esModule: true,
+  default: { share: async ({ message }: { message: string }) => ({ action: 'sharedAction', shared: mockDevice.shared.push(message) }) },
 }));
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({ __esModule: true, default: require('./networking').networking }));

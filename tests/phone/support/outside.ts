@@ -2,6 +2,7 @@
 import { spawnServer } from '../../support/spawnServer';
 import { addAddress, newLogin, signUp } from '../../support/accounts';
 import { listPair } from '../../support/deals';
+import { eventually } from '../../support/eventually';
 import { drawPhoto } from '../../support/photos';
 
 export interface NativeRequest {
@@ -42,7 +43,7 @@ async function fillSignInPage(url: string) {
 
 export async function startOutside() {
   const server = await spawnServer();
-  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, stop: () => server.stop() };
+  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, eventually, stop: () => server.stop() };
 }
 
 export type Outside = Awaited<ReturnType<typeof startOutside>>;

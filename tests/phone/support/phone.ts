@@ -44,6 +44,7 @@ export function launch(url: string | null = null) {
     until: <T>(check: () => T) => library.waitFor(check, PATIENCE),
     tap: async (name: Name, role = 'button') => library.fireEvent.press(await screen.findByRole(role, { name, disabled: false }, PATIENCE)),
     type: async (label: Name, text: string) => library.fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text),
+    tapText: async (text: Name) => library.fireEvent.press(await phone.sees(text)),
     /** For a sheet's button that has the same name as the one that opened it. */
     tapLast: async (name: Name) => library.fireEvent.press((await screen.findAllByRole('button', { name }, PATIENCE)).at(-1)!),
     setConnected(connected: boolean) {
