@@ -18,7 +18,7 @@ test('signing in keeps the token in the keychain alone, and it outlasts a restar
   expect([...device.storage.values()].join()).not.toContain(token);
 
   await phone.tap('Sign out');
-  await phone.tapLast('Sign out');
+  await phone.tap('Sign out');
   await phone.find('button', 'Sign in or create account');
   expect(device.keychain.size).toBe(0);
   expect((await server.call('GET', '/me', { token })).status).toBe(401);
@@ -31,7 +31,7 @@ test('sign-in offers a retry while the phone has no network', async () => {
   await phone.tap('Sign in or create account');
   await phone.sees(/couldn’t reach Outgrown/);
 
-  await phone.setConnected(true);
+  phone.setConnected(true);
   await phone.tap('Try again');
   await phone.find('button', 'Skip');
 });

@@ -17,7 +17,7 @@ test('a parent picks a size, opens a pair, adds an address and pays', async () =
   const phone = launchAs(buyer);
   await phone.sees('Tiny trainers');
   await phone.tap('Shop by size');
-  await phone.tapLast(/^Little kid,/);
+  await phone.tap(/^Little kid,/);
   await phone.tap(/^Little kid 2,/, 'checkbox');
   await phone.tap('Show 1 pair');
   await phone.until(() => expect(phone.screen.queryByText('Tiny trainers')).toBeNull());
@@ -49,7 +49,7 @@ test('a buyer offers, hears the counter live, accepts it and pays that amount', 
   await seller.call('POST', `/offers/${offer.id}/counter`, { amount_cents: 3500 });
   await phone.tap(/^Received/, 'tab');
   await phone.tap(/^Accept/);
-  await phone.tapLast('Accept $35');
+  await phone.tap('Accept $35');
   await phone.tap(/^Pay now/);
   await pay(phone, '$41.00');
   expect((await buyer.call('GET', `/listings/${pair.id}`)).body.status).toBe('sold');
@@ -65,7 +65,7 @@ test('with no network, a restarted app shows the pair from its cache and cannot 
   const phone = launchAs(buyer, `outgrown://l/${pair.id}`);
   await phone.sees(/This is what was last loaded/);
   expect(await phone.find('button', 'Buy now')).toBeDisabled();
-  await phone.setConnected(true);
+  phone.setConnected(true);
   await phone.tap('Buy now');
   await phone.find('heading', 'Checkout');
 });
