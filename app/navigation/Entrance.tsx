@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Loading } from '../components/Loading';
 import { useSessionStage } from '../hooks/useSession';
-import { lazyScreen } from './lazyScreen';
+import { laterScreen, lazyScreen } from './lazyScreen';
 import { Marketplace } from './Marketplace';
 import { SupportEntrance } from './SupportEntrance';
 
 const Welcome = lazyScreen(() => import('../screens/WelcomeScreen'), 'WelcomeScreen');
-const Onboarding = lazyScreen(() => import('../screens/OnboardingScreen'), 'OnboardingScreen');
+const Onboarding = laterScreen('OnboardingScreen');
 
 /** The navigator mounts last, so the link that opened the app is still unread after sign-in and Onboarding. */
 export function Entrance(): ReactElement {

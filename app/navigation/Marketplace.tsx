@@ -6,31 +6,31 @@ import { Header } from '../components/Header';
 import { Loading } from '../components/Loading';
 import { useTheme } from '../contexts/theme';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
-import { lazyScreen } from './lazyScreen';
+import { laterScreen, loadLater } from './lazyScreen';
 import { links } from './links';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const Listing = lazyScreen(() => import('../screens/ListingScreen'), 'ListingScreen');
-const EditListing = lazyScreen(() => import('../screens/EditListingScreen'), 'EditListingScreen');
-const Relist = lazyScreen(() => import('../screens/RelistScreen'), 'RelistScreen');
-const Negotiation = lazyScreen(() => import('../screens/NegotiationScreen'), 'NegotiationScreen');
-const Checkout = lazyScreen(() => import('../screens/CheckoutScreen'), 'CheckoutScreen');
-const Orders = lazyScreen(() => import('../screens/OrdersScreen'), 'OrdersScreen');
-const Order = lazyScreen(() => import('../screens/OrderScreen'), 'OrderScreen');
-const Claim = lazyScreen(() => import('../screens/ClaimScreen'), 'ClaimScreen');
-const Notifications = lazyScreen(() => import('../screens/NotificationsScreen'), 'NotificationsScreen');
-const SavedPairs = lazyScreen(() => import('../screens/SavedPairsScreen'), 'SavedPairsScreen');
-const SizeAlerts = lazyScreen(() => import('../screens/SizeAlertsScreen'), 'SizeAlertsScreen');
-const MyListings = lazyScreen(() => import('../screens/MyListingsScreen'), 'MyListingsScreen');
-const PayoutDetails = lazyScreen(() => import('../screens/PayoutDetailsScreen'), 'PayoutDetailsScreen');
-const Addresses = lazyScreen(() => import('../screens/AddressesScreen'), 'AddressesScreen');
+const Listing = laterScreen('ListingScreen');
+const EditListing = laterScreen('EditListingScreen');
+const Relist = laterScreen('RelistScreen');
+const Negotiation = laterScreen('NegotiationScreen');
+const Checkout = laterScreen('CheckoutScreen');
+const Orders = laterScreen('OrdersScreen');
+const Order = laterScreen('OrderScreen');
+const Claim = laterScreen('ClaimScreen');
+const Notifications = laterScreen('NotificationsScreen');
+const SavedPairs = laterScreen('SavedPairsScreen');
+const SizeAlerts = laterScreen('SizeAlertsScreen');
+const MyListings = laterScreen('MyListingsScreen');
+const PayoutDetails = laterScreen('PayoutDetailsScreen');
+const Addresses = laterScreen('AddressesScreen');
 
 // If its code cannot be fetched the app still works, without live banners.
 const LiveUpdates = lazy(() =>
-  import('../screens/live/LiveUpdates').then(
+  loadLater().then(
     (module): { default: () => ReactElement | null } => ({ default: module.LiveUpdates }),
     () => ({ default: () => null })
   )

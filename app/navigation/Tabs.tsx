@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../components/Header';
 import { AboveTabBar } from '../contexts/layout';
 import { HomeScreen } from '../screens/HomeScreen';
-import { lazyScreen } from './lazyScreen';
+import { laterScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const Search = lazyScreen(() => import('../screens/SearchScreen'), 'SearchScreen');
-const Sell = lazyScreen(() => import('../screens/SellScreen'), 'SellScreen');
-const Offers = lazyScreen(() => import('../screens/OffersScreen'), 'OffersScreen');
-const Profile = lazyScreen(() => import('../screens/ProfileScreen'), 'ProfileScreen');
+const Search = laterScreen('SearchScreen');
+const Sell = laterScreen('SellScreen');
+const Offers = laterScreen('OffersScreen');
+const Profile = laterScreen('ProfileScreen');
 
 const OWN_HEADER = { headerShown: false };
 

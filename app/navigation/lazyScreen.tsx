@@ -19,3 +19,8 @@ export function lazyScreen<Module, Name extends keyof Module>(load: () => Promis
     );
   } as Module[Name];
 }
+
+type Later = typeof import('./laterScreens');
+
+export const loadLater = (): Promise<Later> => import('./laterScreens');
+export const laterScreen = <Name extends keyof Later>(name: Name): Later[Name] => lazyScreen(loadLater, name);

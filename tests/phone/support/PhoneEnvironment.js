@@ -8,7 +8,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     const outside = await tsx.require('./outside.ts', __filename).startOutside();
     this.stopOutside = outside.stop;
     this.global.outside = outside;
-    Object.assign(this.global.process.env, { EXPO_PUBLIC_SERVER_URL: outside.server.url, EXPO_PUBLIC_USE_RN_FETCH: '1' });
+    this.global.process.env.EXPO_PUBLIC_SERVER_URL = outside.server.url;
 
     // A phone ends an app's timers with the app.
     this.timers = [];

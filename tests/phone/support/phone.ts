@@ -1,4 +1,4 @@
-import { device, wipeDevice } from './device';
+import { device, outside, wipeDevice } from './device';
 
 type Library = typeof import('@testing-library/react-native');
 type Name = string | RegExp;
@@ -27,6 +27,7 @@ export function launch(url: string | null = null) {
   Object.assign(globalThis, {
     XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
     FormData: require('react-native/Libraries/Network/FormData').default,
+    fetch: (url: string) => outside.probe(url),
     // Answers come from a real server whenever they come, so React is left to run freely, as on a phone.
     IS_REACT_ACT_ENVIRONMENT: false,
   });

@@ -1,0 +1,21 @@
+// The web app fetches these together, after Home. As a file each, all that any two of them share would be added to the first load.
+export { AddressesScreen } from '../screens/AddressesScreen';
+export { CheckoutScreen } from '../screens/CheckoutScreen';
+export { ClaimScreen } from '../screens/ClaimScreen';
+export { EditListingScreen } from '../screens/EditListingScreen';
+export { ListingScreen } from '../screens/ListingScreen';
+export { MyListingsScreen } from '../screens/MyListingsScreen';
+export { NegotiationScreen } from '../screens/NegotiationScreen';
+export { NotificationsScreen } from '../screens/NotificationsScreen';
+export { OffersScreen } from '../screens/OffersScreen';
+export { OnboardingScreen } from '../screens/OnboardingScreen';
+export { OrderScreen } from '../screens/OrderScreen';
+export { OrdersScreen } from '../screens/OrdersScreen';
+export { PayoutDetailsScreen } from '../screens/PayoutDetailsScreen';
+export { ProfileScreen } from '../screens/ProfileScreen';
+export { RelistScreen } from '../screens/RelistScreen';
+export { SavedPairsScreen } from '../screens/SavedPairsScreen';
+export { SearchScreen } from '../screens/SearchScreen';
+export { SellScreen } from '../screens/SellScreen';
+export { SizeAlertsScreen } from '../screens/SizeAlertsScreen';
+export { LiveUpdates } from '../screens/live/LiveUpdates';
