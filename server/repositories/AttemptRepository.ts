@@ -1,20 +1,27 @@
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { paymentAttempts as attempts } from '../database/schema/money';
 
 export type Attempt = typeof attempts.$inferSelect;
 export type AttemptValues = typeof attempts.$inferInsert;
 
+const addAttempt = prepared((db, values: Slots<AttemptValues>) => db.insert(attempts).values(values).returning());
+const findAttempt = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(attempts).where(eq(attempts.id, id)));
+const changeAttempt = prepared((db, { id, ...values }: Slots<Partial<Attempt> & { id: string }>) =>
+  db.update(attempts).set(values).where(eq(attempts.id, id))
+);
+
 export class AttemptRepository {
   constructor(private readonly database: Database) {}
 
   async add(values: AttemptValues): Promise<Attempt> {
-    const [row] = await this.database.sql.insert(attempts).values(values).returning();
+    const [row] = await addAttempt(this.database, values);
     return row!;
   }
 
   async find(id: string): Promise<Attempt | undefined> {
-    const [row] = await this.database.sql.select().from(attempts).where(eq(attempts.id, id));
+    const [row] = await findAttempt(this.database, { id });
     return row;
   }
 
@@ -31,7 +38,7 @@ export class AttemptRepository {
 
   /** Needs the listing's row lock. */
   async change(attempt: Attempt, values: Partial<Attempt>): Promise<Attempt> {
-    await this.database.sql.update(attempts).set(values).where(eq(attempts.id, attempt.id));
+    await changeAttempt(this.database, { ...values, id: attempt.id });
     return { ...attempt, ...values };
   }
 

@@ -1,10 +1,19 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { listings } from '../database/schema/listings';
 import { offers } from '../database/schema/offers';
 
 export type StoredListing = typeof listings.$inferSelect;
 export type ListingValues = typeof listings.$inferInsert;
+
+const findListing = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(listings).where(eq(listings.id, id)));
+const lockListing = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.select().from(listings).where(eq(listings.id, id)).for('no key update')
+);
+const changeListing = prepared((db, { id, ...values }: Slots<Partial<ListingValues> & { id: string }>) =>
+  db.update(listings).set(values).where(eq(listings.id, id))
+);
 
 /** Listing rows as they are stored. A listing's row lock guards its offers, attempts and order too. */
 export class ListingRepository {
@@ -20,17 +29,17 @@ export class ListingRepository {
   }
 
   async find(id: string): Promise<StoredListing | undefined> {
-    const [row] = await this.database.sql.select().from(listings).where(eq(listings.id, id));
+    const [row] = await findListing(this.database, { id });
     return row;
   }
 
   async lock(id: string): Promise<StoredListing | undefined> {
-    const [row] = await this.database.sql.select().from(listings).where(eq(listings.id, id)).for('no key update');
+    const [row] = await lockListing(this.database, { id });
     return row;
   }
 
   async change(id: string, values: Partial<ListingValues>): Promise<void> {
-    await this.database.sql.update(listings).set(values).where(eq(listings.id, id));
+    await changeListing(this.database, { ...values, id });
     this.onChange();
   }
 

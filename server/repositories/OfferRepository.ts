@@ -1,6 +1,7 @@
-import { and, eq, gt, isNotNull, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
 import type { EndReason } from '@outgrown/rules/offers';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { listings } from '../database/schema/listings';
 import { offers } from '../database/schema/offers';
 
@@ -14,33 +15,65 @@ export interface BuyerRecord {
 }
 
 const open = isNotNull(offers.due_at);
-const pendingOn = (listingId: string): ReturnType<typeof and> => and(eq(offers.listing_id, listingId), open, eq(offers.status, 'pending'));
+const pendingOn = (listingId: SQL | string): SQL | undefined =>
+  and(eq(offers.listing_id, listingId), open, sql`${offers.status} = 'pending'`);
+
+const addOffer = prepared((db, values: Slots<OfferValues>) => db.insert(offers).values(values).returning());
+const findOffer = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(offers).where(eq(offers.id, id)));
+const changeOffer = prepared((db, { id, ...values }: Slots<Partial<OfferValues> & { id: string }>) =>
+  db.update(offers).set(values).where(eq(offers.id, id))
+);
+const dueOrFrom = prepared((db, { listingId, now, buyerId }: Slots<{ listingId: string; now: Date; buyerId?: string }>) => {
+  const onPair = eq(offers.listing_id, listingId);
+  return db
+    .select()
+    .from(offers)
+    .where(or(and(onPair, lte(offers.due_at, now)), buyerId && and(onPair, open, eq(offers.buyer_id, buyerId))));
+});
+const expirePending = prepared(
+  (
+    db,
+    {
+      listingId,
+      least,
+      most,
+      ...ending
+    }: Slots<{ listingId: string; end_reason: EndReason; ended_at: Date; least?: number; most?: number }>
+  ) =>
+    db
+      .update(offers)
+      .set({ status: 'expired', due_at: null, ...ending })
+      .where(and(pendingOn(listingId), least && sql`${offers.amount_cents} not between ${least} and ${most}`))
+      .returning()
+);
+const countOpened = prepared((db, { listingId, buyerId, since }: Slots<{ listingId: string; buyerId: string; since: Date }>) =>
+  db
+    .select({ count: sql<number>`count(*)` })
+    .from(offers)
+    .where(and(eq(offers.listing_id, listingId), eq(offers.buyer_id, buyerId), gt(offers.created_at, since), eq(offers.step, 0)))
+);
 
 /** Every write here needs the listing's row lock. */
 export class OfferRepository {
   constructor(private readonly database: Database) {}
 
   async add(values: OfferValues): Promise<StoredOffer> {
-    const [row] = await this.database.sql.insert(offers).values(values).returning();
+    const [row] = await addOffer(this.database, values);
     return row!;
   }
 
   async find(id: string): Promise<StoredOffer | undefined> {
-    const [row] = await this.database.sql.select().from(offers).where(eq(offers.id, id));
+    const [row] = await findOffer(this.database, { id });
     return row;
   }
 
   async change(id: string, values: Partial<OfferValues>): Promise<void> {
-    await this.database.sql.update(offers).set(values).where(eq(offers.id, id));
+    await changeOffer(this.database, { ...values, id });
   }
 
   /** The pair's open offers that are due, and the open offer of one buyer. */
   dueOrFrom(listingId: string, now: Date, buyerId: string | undefined): Promise<StoredOffer[]> {
-    const theirs = buyerId ? and(open, eq(offers.buyer_id, buyerId)) : undefined;
-    return this.database.sql
-      .select()
-      .from(offers)
-      .where(and(eq(offers.listing_id, listingId), or(lte(offers.due_at, now), theirs)));
+    return dueOrFrom(this.database, { listingId, now, buyerId });
   }
 
   expireUnanswered(listingId: string, now: Date): Promise<StoredOffer[]> {
@@ -53,11 +86,7 @@ export class OfferRepository {
 
   /** All that are pending on the pair, or only those outside `keep`. */
   expirePending(listingId: string, end_reason: EndReason, now: Date, keep?: { least: number; most: number }): Promise<StoredOffer[]> {
-    return this.database.sql
-      .update(offers)
-      .set({ status: 'expired', end_reason, due_at: null, ended_at: now })
-      .where(and(pendingOn(listingId), keep && sql`${offers.amount_cents} not between ${keep.least} and ${keep.most}`))
-      .returning();
+    return expirePending(this.database, { listingId, end_reason, ended_at: now, ...keep });
   }
 
   /** The offers that ended because `reservation` was accepted. */
@@ -69,9 +98,9 @@ export class OfferRepository {
   }
 
   /** Counters aside. */
-  countOpened(listingId: string, buyerId: string, since: Date): Promise<number> {
-    const theirs = and(eq(offers.listing_id, listingId), eq(offers.buyer_id, buyerId));
-    return this.database.sql.$count(offers, and(theirs, gt(offers.created_at, since), eq(offers.step, 0)));
+  async countOpened(listingId: string, buyerId: string, since: Date): Promise<number> {
+    const [row] = await countOpened(this.database, { listingId, buyerId, since });
+    return row!.count;
   }
 
   /**

@@ -2,7 +2,8 @@ import { and, desc, eq, inArray, isNotNull, isNull, ne, not, or, type SQL, sql }
 import type { Person } from '@outgrown/rules/api/common';
 import type { PairCard } from '@outgrown/rules/api/listings';
 import { SIDES, type Side } from '@outgrown/rules/states';
-import type { Database } from '../database/Database';
+import type { Database, Sql } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
 import { listings } from '../database/schema/listings';
@@ -32,7 +33,7 @@ export type ListPart = (typeof LIST_PARTS)[number];
 
 const open = isNotNull(offers.due_at);
 const PARTY = { buyer: offers.buyer_id, seller: offers.seller_id };
-const involves = (userId: string): SQL | undefined => or(eq(offers.buyer_id, userId), eq(offers.seller_id, userId));
+const involves = (userId: SQL | string): SQL | undefined => or(eq(offers.buyer_id, userId), eq(offers.seller_id, userId));
 
 function inPart(part: ListPart, side: Side): SQL | undefined {
   const sellersTurn = sql`(${offers.status} = 'pending' and ${offers.from_role} = 'buyer')`;
@@ -40,12 +41,32 @@ function inPart(part: ListPart, side: Side): SQL | undefined {
   return and(open, (part === 'mine') === (side === 'seller') ? sellersTurn : not(sellersTurn));
 }
 
+function selectViews(db: Sql, viewerId: SQL | string) {
+  const selling = eq(offers.seller_id, viewerId);
+  const rivals = sql`select count(*) from offers r
+      where r.listing_id = ${offers.listing_id} and r.due_at is not null and r.status = 'pending' and r.buyer_id <> ${offers.buyer_id}`;
+  return db
+    .select({
+      offer: offers,
+      pair: cardColumns,
+      other_person: personColumns(users),
+      rival_count: sql<number>`case when ${selling} then (${rivals}) else 0 end`,
+    })
+    .from(offers)
+    .innerJoin(listings, eq(listings.id, offers.listing_id))
+    .innerJoin(users, eq(users.id, sql`case when ${selling} then ${offers.buyer_id} else ${offers.seller_id} end`));
+}
+
+const findView = prepared((db, { id, viewerId }: Slots<{ id: string; viewerId: string }>) =>
+  selectViews(db, viewerId).where(and(eq(offers.id, id), involves(viewerId)))
+);
+
 /** Offers joined with all that a screen shows of them. */
 export class OfferViews {
   constructor(private readonly database: Database) {}
 
   async one(id: string, viewerId: string): Promise<OfferView | undefined> {
-    const [view] = await this.select(viewerId).where(and(eq(offers.id, id), involves(viewerId)));
+    const [view] = await findView(this.database, { id, viewerId });
     return view;
   }
 
@@ -64,7 +85,7 @@ export class OfferViews {
       );
       return sql`(select ${offers.id} from ${offers} where ${wanted} order by ${sql.join(order, sql`, `)} limit ${limit})`;
     });
-    return this.select(viewerId)
+    return selectViews(this.database.sql, viewerId)
       .where(inArray(offers.id, sql`(${sql.join(ids, sql` union all `)})`))
       .orderBy(...order)
       .limit(limit);
@@ -101,21 +122,5 @@ export class OfferViews {
       .from(offers)
       .where(and(involves(viewerId), open))
       .groupBy(sql`1, 2, 3`);
-  }
-
-  private select(viewerId: string) {
-    const selling = eq(offers.seller_id, viewerId);
-    const rivals = sql`select count(*) from offers r
-      where r.listing_id = ${offers.listing_id} and r.due_at is not null and r.status = 'pending' and r.buyer_id <> ${offers.buyer_id}`;
-    return this.database.sql
-      .select({
-        offer: offers,
-        pair: cardColumns,
-        other_person: personColumns(users),
-        rival_count: sql<number>`case when ${selling} then (${rivals}) else 0 end`,
-      })
-      .from(offers)
-      .innerJoin(listings, eq(listings.id, offers.listing_id))
-      .innerJoin(users, eq(users.id, sql`case when ${selling} then ${offers.buyer_id} else ${offers.seller_id} end`));
   }
 }

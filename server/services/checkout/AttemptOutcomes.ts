@@ -4,6 +4,7 @@ import type { Attempt, AttemptRepository } from '../../repositories/AttemptRepos
 import type { ListingRepository, StoredListing } from '../../repositories/ListingRepository';
 import type { OrderBook } from '../../repositories/OrderBook';
 import type { Clock } from '../../utils/Clock';
+import { together } from '../../utils/together';
 import type { Notifier } from '../inbox/Notifier';
 import type { Escrow } from '../ledger/Escrow';
 import { describePair } from '../listings/describePair';
@@ -25,23 +26,27 @@ export class AttemptOutcomes {
     const { id, listing_id, buyer_id, offer_id, item_cents, shipping_cents, credit_used_cents, charged_cents, ship_to } = attempt;
     const { seller_id, title } = listing;
     const amounts = { item_cents, shipping_cents, credit_used_cents, charged_cents };
-    await this.orders.open(
-      { id, listing_id, buyer_id, seller_id, listing: describePair(listing), ...amounts, payment_ref, ship_to },
-      this.clock.now()
-    );
-    await this.escrow.holdCharge(attempt);
-    await this.pairs.setStatus(listing_id, 'sold');
-    if (offer_id) await this.endings.markPaid(listing, offer_id, id);
-    else await this.endings.expirePending(listing, 'sold', { causedBy: buyer_id });
-
+    const order = { id, listing_id, buyer_id, seller_id, listing: describePair(listing), ...amounts, payment_ref, ship_to };
     const total = dollars(totalOf(attempt));
     const about = { kind: 'order', target_id: id } as const;
-    await this.notifier.tell(
-      { ...about, user_id: seller_id, title: `Sold for ${total} with shipping`, body: `Ship “${title}” within ${ORDER_DAYS.toShip} days.` },
-      { ...about, user_id: buyer_id, title: 'Your order is paid', body: `We hold your ${total} until “${title}” arrives.` }
+    const [paid] = await together(
+      this.attempts.change(attempt, { status: 'paid', ship_to: null, check_at: null }),
+      this.orders.open(order, this.clock.now()),
+      this.escrow.holdCharge(attempt),
+      this.pairs.setStatus(listing_id, 'sold'),
+      offer_id ? this.endings.markPaid(listing, offer_id, id) : this.endings.expirePending(listing, 'sold', { causedBy: buyer_id }),
+      this.notifier.tell(
+        {
+          ...about,
+          user_id: seller_id,
+          title: `Sold for ${total} with shipping`,
+          body: `Ship “${title}” within ${ORDER_DAYS.toShip} days.`,
+        },
+        { ...about, user_id: buyer_id, title: 'Your order is paid', body: `We hold your ${total} until “${title}” arrives.` }
+      )
     );
     this.notifier.orderChanged([buyer_id, seller_id], { id });
-    return this.attempts.change(attempt, { status: 'paid', ship_to: null, check_at: null });
+    return paid;
   }
 
   decline(listing: StoredListing, attempt: Attempt, message: string | undefined): Promise<Attempt> {

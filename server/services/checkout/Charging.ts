@@ -3,6 +3,7 @@ import type { Attempt, AttemptRepository } from '../../repositories/AttemptRepos
 import type { Clock } from '../../utils/Clock';
 import { drain } from '../../utils/drain';
 import type { Logger } from '../../utils/logger';
+import { together } from '../../utils/together';
 import type { OfferDeadlines } from '../offers/OfferDeadlines';
 import type { Intent, PaymentService } from '../payment/PaymentService';
 import { PROVIDER_SECONDS } from '../payment/withTimeLimit';
@@ -60,8 +61,8 @@ export class Charging {
   /** Reads the attempt again under the lock, since a repeat or another server may have moved it meanwhile. */
   private record({ id, listing_id }: Attempt, intent: Intent | undefined, askedAt: Date): Promise<Attempt> {
     return this.transactions.run(async () => {
-      const { listing } = await this.deadlines.lockPair(listing_id);
-      const attempt = (await this.attempts.find(id))!;
+      const [{ listing }, found] = await together(this.deadlines.lockPair(listing_id), this.attempts.find(id));
+      const attempt = found!;
       const waited = askedAt.getTime() - attempt.tried_at.getTime();
       if (attempt.status === 'live') {
         if (intent?.status === 'approved') return this.outcomes.sell(listing, attempt, intent.ref);

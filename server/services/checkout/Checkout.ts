@@ -3,6 +3,7 @@ import type { Transactions } from '../../database/Database';
 import type { Attempt, AttemptRepository } from '../../repositories/AttemptRepository';
 import type { ListingRepository } from '../../repositories/ListingRepository';
 import { Refusal, wrongState } from '../../utils/Refusal';
+import { together } from '../../utils/together';
 import type { Accounts } from '../accounts/Accounts';
 import type { AddressBook } from '../accounts/AddressBook';
 import type { Escrow } from '../ledger/Escrow';
@@ -58,8 +59,7 @@ export class Checkout {
   }
 
   private async begin(buyer_id: string, seen: Purchase): Promise<({ orderId: string } | { attempt: Attempt }) & { repeat: boolean }> {
-    await this.others.accounts.hold(buyer_id);
-    const pair = await this.deadlines.lockPair(seen.listing_id, buyer_id);
+    const [, pair] = await together(this.others.accounts.hold(buyer_id), this.deadlines.lockPair(seen.listing_id, buyer_id));
     const { listing, now } = pair;
     const position = await this.quotes.positionOf(pair, buyer_id);
     if (position.stage === 'bought') return { orderId: position.orderId, repeat: true };

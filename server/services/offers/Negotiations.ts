@@ -14,6 +14,7 @@ import type { Transactions } from '../../database/Database';
 import type { ListingRepository, StoredListing } from '../../repositories/ListingRepository';
 import type { OfferRepository, StoredOffer } from '../../repositories/OfferRepository';
 import { badField, notAllowed, notFound, Refusal, wrongState } from '../../utils/Refusal';
+import { together } from '../../utils/together';
 import type { Accounts } from '../accounts/Accounts';
 import { justSold, noLongerAvailable, paymentUnderWay } from '../listings/listingRefusals';
 import type { CurrentPair, OfferDeadlines } from './OfferDeadlines';
@@ -45,8 +46,7 @@ export class Negotiations {
   /** Gives the new offer's id. */
   open(buyerId: string, listingId: string, cents: number): Promise<string> {
     return this.transactions.run(async () => {
-      await this.accounts.hold(buyerId);
-      const pair = await this.deadlines.lockPair(listingId, buyerId);
+      const [, pair] = await together(this.accounts.hold(buyerId), this.deadlines.lockPair(listingId, buyerId));
       const { listing, offer, now } = pair;
       if (listing.seller_id === buyerId) throw notAllowed('You can’t make an offer on your own pair.');
       if (listing.status === 'removed') throw noLongerAvailable();
@@ -143,9 +143,11 @@ export class Negotiations {
   private async reserve({ listing, offer, now }: Turn, { automatic }: { automatic: boolean }): Promise<void> {
     const expires_at = hoursFrom(now, OFFER_HOURS);
     const change = { status: 'accepted', automatic, accepted_at: now, expires_at, due_at: hoursFrom(expires_at, -REMINDER_HOURS) } as const;
-    await this.offers.change(offer.id, change);
-    await this.pairs.reserve(listing.id, offer.buyer_id, { paying: false });
-    await this.news.announce(listing, [{ ...offer, ...change }]);
-    await this.endings.expirePending(listing, 'other_accepted', {}, now);
+    await together(
+      this.offers.change(offer.id, change),
+      this.pairs.reserve(listing.id, offer.buyer_id, { paying: false }),
+      this.news.announce(listing, [{ ...offer, ...change }]),
+      this.endings.expirePending(listing, 'other_accepted', {}, now)
+    );
   }
 }

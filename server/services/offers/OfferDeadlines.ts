@@ -4,6 +4,7 @@ import type { OfferRepository, StoredOffer } from '../../repositories/OfferRepos
 import type { Clock } from '../../utils/Clock';
 import { drain } from '../../utils/drain';
 import { notFound } from '../../utils/Refusal';
+import { together } from '../../utils/together';
 import type { OfferEndings } from './OfferEndings';
 import type { OfferNews } from './OfferNews';
 
@@ -28,7 +29,7 @@ export class OfferDeadlines {
 
   /** Holds the pair until the caller's transaction ends. */
   async lockPair(listingId: string, buyerId?: string): Promise<CurrentPair> {
-    const { due, ...pair } = await this.survey(await this.pairs.lock(listingId), buyerId);
+    const { due, ...pair } = await this.survey(this.pairs.lock(listingId), listingId, buyerId);
     if (due.length === 0) return pair;
     const { listing, now } = pair;
     if (due.some(offer => offer.status === 'pending')) await this.endings.expireUnanswered(listing, now);
@@ -39,7 +40,7 @@ export class OfferDeadlines {
 
   /** For a read: takes the lock only if something is due. */
   async readPair(listingId: string, buyerId: string): Promise<CurrentPair> {
-    const { due, ...pair } = await this.survey(await this.pairs.find(listingId), buyerId);
+    const { due, ...pair } = await this.survey(this.pairs.find(listingId), listingId, buyerId);
     return due.length === 0 ? pair : this.applyTo(listingId, buyerId);
   }
 
@@ -56,10 +57,15 @@ export class OfferDeadlines {
     );
   }
 
-  private async survey(listing: StoredListing | undefined, buyerId: string | undefined): Promise<CurrentPair & { due: StoredOffer[] }> {
-    if (!listing) throw notFound('pair');
+  /** The offers are asked for behind the listing, and a connection runs its statements in order, so a lock is held by then. */
+  private async survey(
+    reading: Promise<StoredListing | undefined>,
+    listingId: string,
+    buyerId: string | undefined
+  ): Promise<CurrentPair & { due: StoredOffer[] }> {
     const now = this.clock.now();
-    const offers = await this.offers.dueOrFrom(listing.id, now, buyerId);
+    const [listing, offers] = await together(reading, this.offers.dueOrFrom(listingId, now, buyerId));
+    if (!listing) throw notFound('pair');
     const due = offers.filter(offer => offer.due_at! <= now && !(offer.status === 'accepted' && listing.paying));
     return { listing, now, due, offer: offers.find(offer => offer.buyer_id === buyerId) };
   }

@@ -1,0 +1,11 @@
+/**
+ * `Promise.all` for steps of one transaction, whose statements then share a round trip.
+ * It throws the earliest failure only once every step has ended, so that none carries on outside the transaction.
+ */
+export async function together<Steps extends readonly unknown[]>(
+  ...steps: Steps
+): Promise<{ -readonly [At in keyof Steps]: Awaited<Steps[At]> }> {
+  const all = Promise.all(steps);
+  await Promise.allSettled([all, ...steps]);
+  return all;
+}
