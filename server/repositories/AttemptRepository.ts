@@ -4,9 +4,8 @@ import { prepared, type Slots } from '../database/prepared';
 import { paymentAttempts as attempts } from '../database/schema/money';
 
 export type Attempt = typeof attempts.$inferSelect;
-export type AttemptValues = typeof attempts.$inferInsert;
 
-const addAttempt = prepared((db, values: Slots<AttemptValues>) => db.insert(attempts).values(values).returning());
+const addAttempt = prepared((db, values: Slots<Attempt>) => db.insert(attempts).values(values));
 const findAttempt = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(attempts).where(eq(attempts.id, id)));
 const changeAttempt = prepared((db, { id, ...values }: Slots<Partial<Attempt> & { id: string }>) =>
   db.update(attempts).set(values).where(eq(attempts.id, id))
@@ -15,9 +14,8 @@ const changeAttempt = prepared((db, { id, ...values }: Slots<Partial<Attempt> & 
 export class AttemptRepository {
   constructor(private readonly database: Database) {}
 
-  async add(values: AttemptValues): Promise<Attempt> {
-    const [row] = await addAttempt(this.database, values);
-    return row!;
+  async add(attempt: Attempt): Promise<void> {
+    await addAttempt(this.database, attempt);
   }
 
   async find(id: string): Promise<Attempt | undefined> {

@@ -6,7 +6,6 @@ import { listings } from '../database/schema/listings';
 import { offers } from '../database/schema/offers';
 
 export type StoredOffer = typeof offers.$inferSelect;
-export type OfferValues = typeof offers.$inferInsert;
 
 export interface BuyerRecord {
   unpaid_reservations: number;
@@ -18,9 +17,9 @@ const open = isNotNull(offers.due_at);
 const pendingOn = (listingId: SQL | string): SQL | undefined =>
   and(eq(offers.listing_id, listingId), open, sql`${offers.status} = 'pending'`);
 
-const addOffer = prepared((db, values: Slots<OfferValues>) => db.insert(offers).values(values).returning());
+const addOffer = prepared((db, values: Slots<StoredOffer>) => db.insert(offers).values(values));
 const findOffer = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(offers).where(eq(offers.id, id)));
-const changeOffer = prepared((db, { id, ...values }: Slots<Partial<OfferValues> & { id: string }>) =>
+const changeOffer = prepared((db, { id, ...values }: Slots<Partial<StoredOffer> & { id: string }>) =>
   db.update(offers).set(values).where(eq(offers.id, id))
 );
 const dueOrFrom = prepared((db, { listingId, now, buyerId }: Slots<{ listingId: string; now: Date; buyerId?: string }>) => {
@@ -57,9 +56,8 @@ const countOpened = prepared((db, { listingId, buyerId, since }: Slots<{ listing
 export class OfferRepository {
   constructor(private readonly database: Database) {}
 
-  async add(values: OfferValues): Promise<StoredOffer> {
-    const [row] = await addOffer(this.database, values);
-    return row!;
+  async add(offer: StoredOffer): Promise<void> {
+    await addOffer(this.database, offer);
   }
 
   async find(id: string): Promise<StoredOffer | undefined> {
@@ -67,7 +65,7 @@ export class OfferRepository {
     return row;
   }
 
-  async change(id: string, values: Partial<OfferValues>): Promise<void> {
+  async change(id: string, values: Partial<StoredOffer>): Promise<void> {
     await changeOffer(this.database, { ...values, id });
   }
 

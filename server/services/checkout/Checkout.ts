@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PaymentResult, Purchase } from '@outgrown/rules/api/checkout';
 import type { Transactions } from '../../database/Database';
 import type { Attempt, AttemptRepository } from '../../repositories/AttemptRepository';
@@ -7,6 +8,7 @@ import { together } from '../../utils/together';
 import type { Accounts } from '../accounts/Accounts';
 import type { AddressBook } from '../accounts/AddressBook';
 import type { Escrow } from '../ledger/Escrow';
+import type { Ledger } from '../ledger/Ledger';
 import type { OfferDeadlines } from '../offers/OfferDeadlines';
 import type { AttemptOutcomes } from './AttemptOutcomes';
 import type { Charging } from './Charging';
@@ -36,6 +38,7 @@ export class Checkout {
     private readonly pairs: ListingRepository,
     private readonly deadlines: OfferDeadlines,
     private readonly quotes: Quotes,
+    private readonly ledger: Ledger,
     private readonly escrow: Escrow,
     private readonly charging: Charging,
     private readonly outcomes: AttemptOutcomes,
@@ -59,12 +62,20 @@ export class Checkout {
   }
 
   private async begin(buyer_id: string, seen: Purchase): Promise<({ orderId: string } | { attempt: Attempt }) & { repeat: boolean }> {
-    const [, pair] = await together(this.others.accounts.hold(buyer_id), this.deadlines.lockPair(seen.listing_id, buyer_id));
+    const { accounts, addresses } = this.others;
+    // A repeat gets its order even if the address has gone since, so a refusal of the address waits until it is needed.
+    const address = addresses.postal(buyer_id, seen.address_id);
+    const [, pair, credit] = await together(
+      accounts.hold(buyer_id),
+      this.deadlines.lockPair(seen.listing_id, buyer_id),
+      this.ledger.creditBalance(buyer_id),
+      address.catch(error => (error instanceof Refusal ? undefined : Promise.reject(error)))
+    );
     const { listing, now } = pair;
-    const position = await this.quotes.positionOf(pair, buyer_id);
+    const position = await this.quotes.positionOf(pair, buyer_id, credit);
     if (position.stage === 'bought') return { orderId: position.orderId, repeat: true };
 
-    const ship_to = await this.others.addresses.postal(buyer_id, seen.address_id);
+    const ship_to = await address;
     const sending = { ship_to, tried_at: now, check_at: new Date(now.getTime() + FIRST_CHECK_MS) };
     if (position.stage === 'paying') return { attempt: await this.attempts.change(position.terms, sending), repeat: true };
 
@@ -73,17 +84,10 @@ export class Checkout {
     if (seen.charged_cents !== position.terms.charged_cents)
       throw wrongState('quote_changed', 'The total has changed. You have not been charged. Please check it again.');
 
-    const attempt = await this.attempts.add({
-      ...position.terms,
-      ...sending,
-      listing_id: listing.id,
-      buyer_id,
-      status: 'live',
-      created_at: now,
-    });
-    await this.escrow.holdCredit(attempt);
+    const fresh = { id: randomUUID(), listing_id: listing.id, buyer_id, status: 'live', message: null, created_at: now } as const;
+    const attempt = { ...position.terms, ...sending, ...fresh };
+    await together(this.attempts.add(attempt), this.escrow.holdCredit(attempt), this.pairs.reserve(listing.id, buyer_id, { paying: true }));
     if (attempt.charged_cents === 0) return { orderId: (await this.outcomes.sell(listing, attempt, null)).id, repeat: false };
-    await this.pairs.reserve(listing.id, buyer_id, { paying: true });
     return { attempt, repeat: false };
   }
 }

@@ -25,8 +25,8 @@ export class Quotes {
   ) {}
 
   async quote(listingId: string, buyerId: string): Promise<z.output<typeof quote>> {
-    const pair = await this.deadlines.readPair(listingId, buyerId);
-    const position = await this.positionOf(pair, buyerId);
+    const [pair, credit] = await Promise.all([this.deadlines.readPair(listingId, buyerId), this.ledger.creditBalance(buyerId)]);
+    const position = await this.positionOf(pair, buyerId, credit);
     if (position.stage === 'bought') throw justSold(position.orderId);
     return {
       ...position.terms,
@@ -39,7 +39,7 @@ export class Quotes {
   }
 
   /** Refuses anyone who cannot buy the pair. */
-  async positionOf({ listing, offer }: CurrentPair, buyerId: string): Promise<Position> {
+  async positionOf({ listing, offer }: CurrentPair, buyerId: string, creditCents: number): Promise<Position> {
     if (listing.seller_id === buyerId) throw notAllowed('You can’t buy your own pair.');
     if (listing.status === 'sold' || listing.status === 'removed') {
       const order = await this.orders.ofListing(listing.id);
@@ -55,7 +55,7 @@ export class Quotes {
     const agreed = offer?.status === 'accepted' ? offer : undefined;
     const { shipping_cents } = listing;
     const item_cents = agreed?.amount_cents ?? listing.price_cents;
-    const credit_used_cents = Math.min(await this.ledger.creditBalance(buyerId), item_cents + shipping_cents);
+    const credit_used_cents = Math.min(creditCents, item_cents + shipping_cents);
     const charged_cents = item_cents + shipping_cents - credit_used_cents;
     return { stage: 'free', terms: { offer_id: agreed?.id ?? null, item_cents, shipping_cents, credit_used_cents, charged_cents } };
   }

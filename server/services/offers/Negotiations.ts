@@ -13,6 +13,7 @@ import {
 import type { Transactions } from '../../database/Database';
 import type { ListingRepository, StoredListing } from '../../repositories/ListingRepository';
 import type { OfferRepository, StoredOffer } from '../../repositories/OfferRepository';
+import type { Clock } from '../../utils/Clock';
 import { badField, notAllowed, notFound, Refusal, wrongState } from '../../utils/Refusal';
 import { together } from '../../utils/together';
 import type { Accounts } from '../accounts/Accounts';
@@ -40,21 +41,26 @@ export class Negotiations {
     private readonly deadlines: OfferDeadlines,
     private readonly endings: OfferEndings,
     private readonly news: OfferNews,
-    private readonly accounts: Accounts
+    private readonly accounts: Accounts,
+    private readonly clock: Clock
   ) {}
 
   /** Gives the new offer's id. */
   open(buyerId: string, listingId: string, cents: number): Promise<string> {
     return this.transactions.run(async () => {
-      const [, pair] = await together(this.accounts.hold(buyerId), this.deadlines.lockPair(listingId, buyerId));
-      const { listing, offer, now } = pair;
+      const [, pair, openedToday] = await together(
+        this.accounts.hold(buyerId),
+        this.deadlines.lockPair(listingId, buyerId),
+        this.offers.countOpened(listingId, buyerId, hoursFrom(this.clock.now(), -24))
+      );
+      const { listing, offer } = pair;
       if (listing.seller_id === buyerId) throw notAllowed('You can’t make an offer on your own pair.');
       if (listing.status === 'removed') throw noLongerAvailable();
       if (listing.reserved_by === buyerId) throw wrongState('already_reserved', 'This pair is already held for you.');
       if (listing.status !== 'active') throw justSold();
       checkAmount(cents, listing);
       if (offer) throw wrongState('offer_pending', 'You already have an offer waiting on this pair. Withdraw or answer it first.');
-      if ((await this.offers.countOpened(listingId, buyerId, hoursFrom(now, -24))) >= LIMITS.offersPerDay)
+      if (openedToday >= LIMITS.offersPerDay)
         throw new Refusal(429, 'offer_limit', `You can make ${LIMITS.offersPerDay} offers a day on one pair. Try again tomorrow.`);
       return this.put(pair, buyerId, cents);
     });
@@ -90,10 +96,10 @@ export class Negotiations {
     });
   }
 
-  private act<T>(offerId: string, userId: string, action: OfferAction, work: (turn: Turn) => Promise<T>): Promise<T> {
+  private async act<T>(offerId: string, userId: string, action: OfferAction, work: (turn: Turn) => Promise<T>): Promise<T> {
+    const seen = await this.offers.find(offerId);
+    if (!seen || (seen.buyer_id !== userId && seen.seller_id !== userId)) throw notFound('offer');
     return this.transactions.run(async () => {
-      const seen = await this.offers.find(offerId);
-      if (!seen || (seen.buyer_id !== userId && seen.seller_id !== userId)) throw notFound('offer');
       const pair = await this.deadlines.lockPair(seen.listing_id, seen.buyer_id);
       const offer = pair.offer?.id === offerId ? pair.offer : (await this.offers.find(offerId))!;
       const side = offer.buyer_id === userId ? 'buyer' : 'seller';
@@ -108,26 +114,31 @@ export class Negotiations {
   private async put({ listing, now }: CurrentPair, buyer_id: string, amount_cents: number, answered?: StoredOffer): Promise<string> {
     const id = randomUUID();
     const expires_at = hoursFrom(now, OFFER_HOURS);
-    const offer = await this.offers.add({
+    const offer: StoredOffer = {
       id,
       listing_id: listing.id,
       seller_id: listing.seller_id,
       buyer_id,
       amount_cents,
       negotiation_id: answered?.negotiation_id ?? id,
-      parent_offer_id: answered?.id,
+      parent_offer_id: answered?.id ?? null,
       step: answered ? answered.step + 1 : 0,
       from_role: answered ? otherSide(answered.from_role) : 'buyer',
       status: 'pending',
       expires_at,
       due_at: expires_at,
       created_at: now,
-    });
+      automatic: false,
+      end_reason: null,
+      order_id: null,
+      accepted_at: null,
+      ended_at: null,
+    };
     const turn = { listing, offer, now };
     const verdict = offer.from_role === 'buyer' ? await this.thresholdVerdict(turn) : undefined;
+    await together(this.offers.add(offer), verdict ? undefined : this.news.announce(listing, [offer]));
     if (verdict === 'accept') await this.reserve(turn, { automatic: true });
-    else if (verdict === 'decline') await this.endings.end(listing, offer, { status: 'declined', automatic: true });
-    else await this.news.announce(listing, [offer]);
+    if (verdict === 'decline') await this.endings.end(listing, offer, { status: 'declined', automatic: true });
     return id;
   }
 

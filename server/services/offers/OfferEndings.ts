@@ -2,6 +2,7 @@ import type { EndReason } from '@outgrown/rules/offers';
 import type { ListingRepository, StoredListing } from '../../repositories/ListingRepository';
 import type { OfferRepository, StoredOffer } from '../../repositories/OfferRepository';
 import type { Clock } from '../../utils/Clock';
+import { together } from '../../utils/together';
 import type { OfferNews } from './OfferNews';
 
 export type Ending = Pick<StoredOffer, 'status'> & Partial<Pick<StoredOffer, 'end_reason' | 'ended_at' | 'automatic'>>;
@@ -25,8 +26,7 @@ export class OfferEndings {
   /** Ending an accepted offer puts its pair back on sale, unless the pair is removed. */
   async end(listing: StoredListing, offer: StoredOffer, ending: Ending): Promise<void> {
     const change = { ended_at: this.clock.now(), due_at: null, ...ending };
-    await this.offers.change(offer.id, change);
-    await this.news.announce(listing, [{ ...offer, ...change }]);
+    await together(this.offers.change(offer.id, change), this.news.announce(listing, [{ ...offer, ...change }]));
     if (offer.status !== 'accepted' || listing.status === 'removed') return;
     await this.pairs.setStatus(listing.id, 'active');
     await this.news.announceFreed(listing, offer, await this.offers.lostTo(offer));
