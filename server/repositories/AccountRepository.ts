@@ -1,7 +1,8 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { me } from '@outgrown/rules/api/accounts';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { addresses, identities, users } from '../database/schema/accounts';
 import { notifications, saves, sizeAlerts } from '../database/schema/alerts';
 import { listings } from '../database/schema/listings';
@@ -10,7 +11,11 @@ import { personColumns } from './personColumns';
 export type Profile = z.output<typeof me>;
 export type Account = typeof users.$inferSelect;
 
-const live = (id: string) => and(eq(users.id, id), isNull(users.deleted_at));
+const live = (id: SQL | string) => and(eq(users.id, id), isNull(users.deleted_at));
+
+const holdAccount = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.select({ id: users.id }).from(users).where(live(id)).for('key share')
+);
 
 export class AccountRepository {
   constructor(private readonly database: Database) {}
@@ -31,7 +36,12 @@ export class AccountRepository {
     return row;
   }
 
-  async lock(id: string, strength: 'key share' | 'no key update' | 'update'): Promise<Account | undefined> {
+  async hold(id: string): Promise<{ id: string } | undefined> {
+    const [row] = await holdAccount(this.database, { id });
+    return row;
+  }
+
+  async lock(id: string, strength: 'no key update' | 'update'): Promise<Account | undefined> {
     const [row] = await this.database.sql.select().from(users).where(live(id)).for(strength);
     return row;
   }

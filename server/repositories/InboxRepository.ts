@@ -1,6 +1,8 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import type { NotificationKind } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
 import { notifications, saves } from '../database/schema/alerts';
@@ -17,8 +19,25 @@ export interface News {
 
 const uuids = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
 
+const addItems = prepared((db, { json }: Slots<{ json: string }>) => {
+  const columns = sql.raw(Object.keys(getTableColumns(notifications)).join());
+  const recipient = sql`select from ${users} where ${users.id} = item.user_id and ${users.deleted_at} is null for key share`;
+  return db
+    .insert(notifications)
+    .select(sql`select ${columns} from json_populate_recordset(null::${notifications}, ${json}) item, lateral (${recipient}) live`)
+    .onConflictDoNothing()
+    .returning({ id: notifications.id });
+});
+
 export class InboxRepository {
   constructor(private readonly database: Database) {}
+
+  /** One statement for items that each have their own words. An account that is deleted is left out. */
+  async addEach(notices: (News & { user_id: string })[], at: Date): Promise<StoredItem[]> {
+    const items = notices.map(notice => ({ ...notice, id: randomUUID(), read: false, created_at: at }));
+    const added = new Set((await addItems(this.database, { json: JSON.stringify(items) })).map(({ id }) => id));
+    return items.filter(({ id }) => added.has(id));
+  }
 
   addFor(userIds: string[], news: News, at: Date): Promise<StoredItem[]> {
     return this.add(sql`${users.id} = any(${uuids(userIds)})`, news, at);

@@ -7,7 +7,6 @@ import { offers } from '../database/schema/offers';
 export type StoredListing = typeof listings.$inferSelect;
 export type ListingValues = typeof listings.$inferInsert;
 
-const findListing = prepared((db, { id }: Slots<{ id: string }>) => db.select().from(listings).where(eq(listings.id, id)));
 const lockListing = prepared((db, { id }: Slots<{ id: string }>) =>
   db.select().from(listings).where(eq(listings.id, id)).for('no key update')
 );
@@ -26,11 +25,6 @@ export class ListingRepository {
     const [row] = await this.database.sql.insert(listings).values(values).returning({ id: listings.id });
     this.onChange();
     return row!.id;
-  }
-
-  async find(id: string): Promise<StoredListing | undefined> {
-    const [row] = await findListing(this.database, { id });
-    return row;
   }
 
   async lock(id: string): Promise<StoredListing | undefined> {

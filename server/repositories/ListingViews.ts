@@ -1,7 +1,8 @@
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import type { Person } from '@outgrown/rules/api/common';
 import type { ListingStatus } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
 import { saves } from '../database/schema/alerts';
@@ -24,12 +25,39 @@ export interface ListingView {
   overdue: boolean;
 }
 
+/** All that a quote is made from, at one moment. */
+export interface BuyerView {
+  listing: StoredListing;
+  offer: StoredOffer | null;
+  credit_cents: number;
+  overdue: boolean;
+}
+
+const openOffers = sql`from offers o where o.listing_id = ${listings.id} and o.due_at is not null`;
+const overdueAt = (now: SQL | string): SQL<boolean> => sql`exists (select ${openOffers} and o.due_at <= ${now})`;
+const openOfferOf = (buyer: SQL): SQL | undefined =>
+  and(eq(offers.listing_id, listings.id), eq(offers.buyer_id, buyer), isNotNull(offers.due_at));
+
+const findForBuyer = prepared((db, { id, buyerId, now }: Slots<{ id: string; buyerId: string; now: Date }>) =>
+  db
+    .select({ listing: listings, offer: offers, credit_cents: users.credit_cents, overdue: overdueAt(now) })
+    .from(listings)
+    .innerJoin(users, eq(users.id, buyerId))
+    .leftJoin(offers, openOfferOf(buyerId))
+    .where(eq(listings.id, id))
+);
+
 /** Listings joined with the viewer's own part in them. */
 export class ListingViews {
   constructor(private readonly database: Database) {}
 
   async one(id: string, viewerId: string, now: Date): Promise<ListingView | undefined> {
     const [view] = await this.select(viewerId, now).where(eq(listings.id, id));
+    return view;
+  }
+
+  async forBuyer(id: string, buyerId: string, now: Date): Promise<BuyerView | undefined> {
+    const [view] = await findForBuyer(this.database, { id, buyerId, now });
     return view;
   }
 
@@ -45,7 +73,6 @@ export class ListingViews {
   private select(viewerId: string, now: Date) {
     const { id, status, from_role, amount_cents, expires_at } = offers;
     const selling = eq(listings.seller_id, viewerId);
-    const openOffers = sql`from offers o where o.listing_id = ${listings.id} and o.due_at is not null`;
     // The seller's standing is the offer of the buyer who holds the pair.
     const buyer = sql`case when ${selling} then ${listings.reserved_by} else ${viewerId}::uuid end`;
     return this.database.sql
@@ -56,12 +83,12 @@ export class ListingViews {
         offer: { id, status, from_role, amount_cents, expires_at },
         order_id: orders.id,
         pending_offers: sql<number>`case when ${selling} then (select count(*) ${openOffers} and o.status = 'pending') else 0 end`,
-        overdue: sql<boolean>`exists (select ${openOffers} and o.due_at <= ${now.toISOString()})`,
+        overdue: overdueAt(now.toISOString()),
       })
       .from(listings)
       .innerJoin(users, eq(users.id, listings.seller_id))
       .leftJoin(saves, and(eq(saves.listing_id, listings.id), eq(saves.user_id, viewerId)))
-      .leftJoin(offers, and(eq(offers.listing_id, listings.id), eq(offers.buyer_id, buyer), isNotNull(offers.due_at)))
+      .leftJoin(offers, openOfferOf(buyer))
       .leftJoin(orders, and(eq(orders.listing_id, listings.id), or(selling, eq(orders.buyer_id, viewerId))));
   }
 }

@@ -55,6 +55,7 @@ export function wireDeals(core: Core, earlier: AccountServices & BrowseServices)
   const { notifier, accounts } = earlier;
 
   const pairs = new ListingRepository(database, earlier.listingsChanged);
+  const listingViews = new ListingViews(database);
   const offers = new OfferRepository(database);
   const attempts = new AttemptRepository(database);
   const transfers = new TransferRepository(database);
@@ -70,7 +71,7 @@ export function wireDeals(core: Core, earlier: AccountServices & BrowseServices)
   const endings = new OfferEndings(offers, pairs, news, clock);
   const deadlines = new OfferDeadlines(database, pairs, offers, endings, news, clock);
 
-  const quotes = new Quotes(deadlines, attempts, orders, ledger, payments);
+  const quotes = new Quotes(deadlines, attempts, orders, listingViews, payments);
   const outcomes = new AttemptOutcomes(attempts, pairs, orders, escrow, endings, notifier, clock);
   const charging = new Charging(database, attempts, deadlines, outcomes, payments, clock, logger);
 
@@ -82,7 +83,7 @@ export function wireDeals(core: Core, earlier: AccountServices & BrowseServices)
   return {
     pairs,
     listingEditor: new ListingEditor(database, pairs, deadlines, endings, earlier, clock),
-    listingReader: new ListingReader(new ListingViews(database), deadlines, clock),
+    listingReader: new ListingReader(listingViews, deadlines, clock),
     negotiations: new Negotiations(database, offers, pairs, deadlines, endings, news, accounts, clock),
     offerReader: new OfferReader(new OfferViews(database), deadlines),
     dealings: new Dealings(pairs, transfers, deadlines, endings),

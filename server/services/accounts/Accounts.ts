@@ -39,7 +39,7 @@ export class Accounts {
 
   /** Keeps the account from being deleted until the open transaction ends. */
   async hold(userId: string): Promise<void> {
-    stillThere(await this.store.lock(userId, 'key share'));
+    stillThere(await this.store.hold(userId));
   }
 
   /** Runs `work` in a transaction, one at a time for an account, so that a count or a default that it reads stays true. */

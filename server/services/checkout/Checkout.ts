@@ -65,14 +65,13 @@ export class Checkout {
     const { accounts, addresses } = this.others;
     // A repeat gets its order even if the address has gone since, so a refusal of the address waits until it is needed.
     const address = addresses.postal(buyer_id, seen.address_id);
-    const [, pair, credit] = await together(
+    const [, { listing, offer = null, now }, credit_cents] = await together(
       accounts.hold(buyer_id),
       this.deadlines.lockPair(seen.listing_id, buyer_id),
       this.ledger.creditBalance(buyer_id),
       address.catch(error => (error instanceof Refusal ? undefined : Promise.reject(error)))
     );
-    const { listing, now } = pair;
-    const position = await this.quotes.positionOf(pair, buyer_id, credit);
+    const position = await this.quotes.positionOf({ listing, offer, credit_cents }, buyer_id);
     if (position.stage === 'bought') return { orderId: position.orderId, repeat: true };
 
     const ship_to = await address;

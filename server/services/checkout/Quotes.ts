@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import type { quote } from '@outgrown/rules/api/checkout';
 import type { Attempt, AttemptRepository } from '../../repositories/AttemptRepository';
+import type { BuyerView, ListingViews } from '../../repositories/ListingViews';
 import type { OrderBook } from '../../repositories/OrderBook';
 import { notAllowed, wrongState } from '../../utils/Refusal';
-import type { Ledger } from '../ledger/Ledger';
 import { describePair } from '../listings/describePair';
 import { justSold } from '../listings/listingRefusals';
-import type { CurrentPair, OfferDeadlines } from '../offers/OfferDeadlines';
+import type { OfferDeadlines } from '../offers/OfferDeadlines';
 import type { PaymentService } from '../payment/PaymentService';
 
 export type Terms = Pick<Attempt, 'offer_id' | 'item_cents' | 'shipping_cents' | 'credit_used_cents' | 'charged_cents'>;
@@ -20,13 +20,13 @@ export class Quotes {
     private readonly deadlines: OfferDeadlines,
     private readonly attempts: AttemptRepository,
     private readonly orders: OrderBook,
-    private readonly ledger: Ledger,
+    private readonly views: ListingViews,
     private readonly payments: PaymentService
   ) {}
 
   async quote(listingId: string, buyerId: string): Promise<z.output<typeof quote>> {
-    const [pair, credit] = await Promise.all([this.deadlines.readPair(listingId, buyerId), this.ledger.creditBalance(buyerId)]);
-    const position = await this.positionOf(pair, buyerId, credit);
+    const pair = await this.deadlines.readCurrent(listingId, now => this.views.forBuyer(listingId, buyerId, now));
+    const position = await this.positionOf(pair, buyerId);
     if (position.stage === 'bought') throw justSold(position.orderId);
     return {
       ...position.terms,
@@ -39,7 +39,7 @@ export class Quotes {
   }
 
   /** Refuses anyone who cannot buy the pair. */
-  async positionOf({ listing, offer }: CurrentPair, buyerId: string, creditCents: number): Promise<Position> {
+  async positionOf({ listing, offer, credit_cents }: Omit<BuyerView, 'overdue'>, buyerId: string): Promise<Position> {
     if (listing.seller_id === buyerId) throw notAllowed('You can’t buy your own pair.');
     if (listing.status === 'sold' || listing.status === 'removed') {
       const order = await this.orders.ofListing(listing.id);
@@ -55,7 +55,7 @@ export class Quotes {
     const agreed = offer?.status === 'accepted' ? offer : undefined;
     const { shipping_cents } = listing;
     const item_cents = agreed?.amount_cents ?? listing.price_cents;
-    const credit_used_cents = Math.min(creditCents, item_cents + shipping_cents);
+    const credit_used_cents = Math.min(credit_cents, item_cents + shipping_cents);
     const charged_cents = item_cents + shipping_cents - credit_used_cents;
     return { stage: 'free', terms: { offer_id: agreed?.id ?? null, item_cents, shipping_cents, credit_used_cents, charged_cents } };
   }

@@ -20,7 +20,7 @@ export class Notifier {
   ) {}
 
   async tell(...notices: Notice[]): Promise<void> {
-    for (const { user_id, ...news } of notices) await this.tellEach([user_id], news);
+    if (notices.length > 0) this.pushAfterCommit(await this.inbox.addEach(notices, this.clock.now()));
   }
 
   async tellEach(userIds: string[], news: News): Promise<void> {

@@ -51,12 +51,6 @@ export class ListingReader {
   }
 
   private async current(id: string, viewerId: string): Promise<ListingReply> {
-    let view = await this.views.one(id, viewerId, this.clock.now());
-    if (view?.overdue) {
-      await this.deadlines.applyTo(id);
-      view = await this.views.one(id, viewerId, this.clock.now());
-    }
-    if (!view) throw notFound('pair');
-    return toReply(view, viewerId);
+    return toReply(await this.deadlines.readCurrent(id, now => this.views.one(id, viewerId, now)), viewerId);
   }
 }

@@ -27,25 +27,27 @@ export class OfferDeadlines {
     private readonly clock: Clock
   ) {}
 
-  /** Holds the pair until the caller's transaction ends. */
+  /** Holds the pair until the caller's transaction ends. A statement that is sent after this call runs with the lock held. */
   async lockPair(listingId: string, buyerId?: string): Promise<CurrentPair> {
-    const { due, ...pair } = await this.survey(this.pairs.lock(listingId), listingId, buyerId);
-    if (due.length === 0) return pair;
-    const { listing, now } = pair;
+    const now = this.clock.now();
+    const [listing, offers] = await together(this.pairs.lock(listingId), this.offers.dueOrFrom(listingId, now, buyerId));
+    if (!listing) throw notFound('pair');
+    const due = offers.filter(offer => offer.due_at! <= now && !(offer.status === 'accepted' && listing.paying));
+    if (due.length === 0) return { listing, now, offer: offers.find(offer => offer.buyer_id === buyerId) };
+
     if (due.some(offer => offer.status === 'pending')) await this.endings.expireUnanswered(listing, now);
     const reservation = due.find(offer => offer.status === 'accepted');
     if (reservation) await this.remindOrLapse(listing, reservation, now);
     return this.lockPair(listingId, buyerId);
   }
 
-  /** For a read: takes the lock only if something is due. */
-  async readPair(listingId: string, buyerId: string): Promise<CurrentPair> {
-    const { due, ...pair } = await this.survey(this.pairs.find(listingId), listingId, buyerId);
-    return due.length === 0 ? pair : this.applyTo(listingId, buyerId);
-  }
-
-  applyTo(listingId: string, buyerId?: string): Promise<CurrentPair> {
-    return this.transactions.run(() => this.lockPair(listingId, buyerId));
+  /** Reads without a lock, and once more if that shows a deadline to apply. */
+  async readCurrent<View extends { overdue: boolean }>(listingId: string, read: (now: Date) => Promise<View | undefined>): Promise<View> {
+    const view = await read(this.clock.now());
+    if (!view) throw notFound('pair');
+    if (!view.overdue) return view;
+    await this.applyTo(listingId);
+    return (await read(this.clock.now()))!;
   }
 
   /** Everyone's, or those of one person. Call it outside a transaction. */
@@ -57,17 +59,8 @@ export class OfferDeadlines {
     );
   }
 
-  /** The offers are asked for behind the listing, and a connection runs its statements in order, so a lock is held by then. */
-  private async survey(
-    reading: Promise<StoredListing | undefined>,
-    listingId: string,
-    buyerId: string | undefined
-  ): Promise<CurrentPair & { due: StoredOffer[] }> {
-    const now = this.clock.now();
-    const [listing, offers] = await together(reading, this.offers.dueOrFrom(listingId, now, buyerId));
-    if (!listing) throw notFound('pair');
-    const due = offers.filter(offer => offer.due_at! <= now && !(offer.status === 'accepted' && listing.paying));
-    return { listing, now, due, offer: offers.find(offer => offer.buyer_id === buyerId) };
+  private async applyTo(listingId: string): Promise<void> {
+    await this.transactions.run(() => this.lockPair(listingId));
   }
 
   private async remindOrLapse(listing: StoredListing, reservation: StoredOffer, now: Date): Promise<void> {
