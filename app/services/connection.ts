@@ -1,27 +1,36 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
 import { AppState, Platform } from 'react-native';
 import { serverUrl } from './serverUrl';
 
-export const recheckConnection = (): void => void NetInfo.refresh();
+const RETRY_MS = 2000;
+const PATIENCE_MS = 10_000;
+
+let latestCheck = 0;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** "Online" means that our own server answers. Until it does, this keeps asking. */
+export function recheckConnection(): void {
+  const check = ++latestCheck;
+  clearTimeout(retry);
+  const settle = (online: boolean): void => {
+    if (check !== latestCheck) return;
+    onlineManager.setOnline(online);
+    if (!online) retry = setTimeout(recheckConnection, RETRY_MS);
+  };
+  axios.get(`${serverUrl}/health`, { timeout: PATIENCE_MS }).then(
+    () => settle(true),
+    () => settle(false)
+  );
+}
 
 /** Tells the query client when the server can be reached and when the app is in front. Returns how to stop. */
 export function watchConnection(): () => void {
-  // "Online" means that our own server answers. The defaults would ask a third party, and expect a 204.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
-    reachabilityShortTimeout: 2000,
-    useNativeReachability: false,
-    shouldFetchWiFiSSID: false,
-  });
-  onlineManager.setEventListener(setOnline =>
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      if (isConnected === false) setOnline(false);
-      else if (isInternetReachable !== null) setOnline(isInternetReachable);
-    })
-  );
+  // NetInfo says when the network changes, but not whether we are online: its own probe would go to a third party,
+  // and on Android it reports the system's view of the internet, which is wrong for a server on the home network.
+  NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
+  onlineManager.setEventListener(() => NetInfo.addEventListener(recheckConnection));
 
   const foreground = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');

@@ -64,7 +64,7 @@ test('with no network, a restarted app shows the pair from its cache and cannot 
   device.connected = false;
   const phone = launchAs(buyer, `outgrown://l/${pair.id}`);
   await phone.sees(/This is what was last loaded/);
-  expect(await phone.find('button', 'Buy now')).toBeDisabled();
+  await phone.until(() => phone.screen.getByRole('button', { name: 'Buy now', disabled: true }));
   phone.setConnected(true);
   await phone.tap('Buy now');
   await phone.find('heading', 'Checkout');

@@ -15,7 +15,6 @@ async function carry(id: number, request: NativeRequest) {
     emit('didReceiveNetworkData', id, text);
     emit('didCompleteNetworkResponse', id, '', false);
   } catch (error) {
-    if (process.env.PAT) console.log(request.url, error);
     emit('didCompleteNetworkResponse', id, String(error), false);
   }
 }

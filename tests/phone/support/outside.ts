@@ -32,9 +32,6 @@ async function send(request: NativeRequest) {
   return { status: response.status, headers: Object.fromEntries(response.headers), text: await response.text() };
 }
 
-/** The app calls `fetch` only through NetInfo, to see whether the server answers. */
-const probe = (url: string) => fetch(url);
-
 /** Creates the account on the page that the app opened, and gives the address that the page then redirects to. */
 async function fillSignInPage(url: string) {
   const body = new URLSearchParams({ ...newLogin() });
@@ -46,7 +43,7 @@ async function fillSignInPage(url: string) {
 
 export async function startOutside() {
   const server = await spawnServer();
-  return { server, files, send, probe, fillSignInPage, signUp, addAddress, listPair, eventually, stop: () => server.stop() };
+  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, eventually, stop: () => server.stop() };
 }
 
 export type Outside = Awaited<ReturnType<typeof startOutside>>;

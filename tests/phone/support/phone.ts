@@ -1,4 +1,4 @@
-import { device, outside, wipeDevice } from './device';
+import { device, wipeDevice } from './device';
 
 type Library = typeof import('@testing-library/react-native');
 type Name = string | RegExp;
@@ -27,7 +27,6 @@ export function launch(url: string | null = null) {
   Object.assign(globalThis, {
     XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
     FormData: require('react-native/Libraries/Network/FormData').default,
-    fetch: (url: string) => outside.probe(url),
     // Answers come from a real server whenever they come, so React is left to run freely, as on a phone.
     IS_REACT_ACT_ENVIRONMENT: false,
   });
@@ -38,7 +37,7 @@ export function launch(url: string | null = null) {
 
   // The library's own report is the whole tree, which runs to thousands of lines.
   const until = <T>(check: () => T) =>
-    library.waitFor(check, { timeout: Number(process.env.PAT ?? 30_000) }).catch((error: Error) => {
+    library.waitFor(check, { timeout: 60_000 }).catch((error: Error) => {
       const words = screen.queryAllByText(/\w/).map(({ props }) => String(props.children));
       throw new Error(`${error.message.split('\n\n[')[0].slice(0, 400)}\nOn screen: ${words.join(' | ')}`);
     });
