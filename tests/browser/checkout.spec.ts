@@ -145,12 +145,17 @@ test('acceptance 7: of two buyers who pay at once, one has the order and the oth
   expect(await ordersOf(seller)).toHaveLength(1);
 });
 
-test('a payment whose reply is lost still ends on its order', async ({ server, open }) => {
+test('a payment whose reply is lost is checked until the server answers, and ends on its order', async ({ server, open }) => {
   const { buyer, pair } = await pairOnSale(server);
   const page = await withoutSocket(open(buyer, '/health'), `/app/checkout/${pair.id}`);
+  const confirm = await readyToPay(page);
   await page.route(isPurchase, route => route.fetch().then(() => route.abort()));
+  await page.route(/\/(quote|payment)$/, route => route.abort());
 
-  await pay(page);
+  await confirm.click();
+  await expect(shown(page, 'Checking your payment')).toBeVisible();
+  await expect(button(page, /^Continue to pay/)).toBeDisabled();
+  await page.route(/\/payment$/, route => route.continue());
   await expectOrderOpen(page);
   expect(await ordersOf(buyer)).toHaveLength(1);
 });
