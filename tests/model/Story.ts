@@ -13,7 +13,8 @@ type Aim = { target: number; wild: boolean };
 const ALL_MOVES: OrderMove[] = ['ship', 'cancel', 'receive', 'complete', 'claim', 'refund', 'credit', 'reject'];
 
 function pick<T>(records: T[], { target, wild }: Aim, inPlay: (record: T) => boolean): T | undefined {
-  const choices = wild ? records : records.filter(inPlay);
+  // Two at a time, so that people get in each other's way.
+  const choices = wild ? records : records.filter(inPlay).slice(0, 2);
   return choices[target % choices.length];
 }
 
@@ -32,16 +33,17 @@ export class Story {
     this.model = new MarketModel(people.length, server.clock.now().getTime());
   }
 
-  /** So that every story has a pair on sale, and someone with credit: less than some totals and more than others. */
+  /** So that every story has someone with credit: less than some totals and more than others. */
   async begin() {
     const aim = { target: 0, who: 0, wild: false };
     await this.list({ who: 0, price: 1001, shipping: 600, thresholds: false });
-    await this.pay({ do: 'pay', ...aim, fate: 'fine', stale: false });
+    await this.pay({ do: 'pay', ...aim, fate: 'fine', stale: false, rival: false });
     for (const move of ['ship', 'claim', 'credit'] as const) await this.moveOrder({ do: 'moveOrder', ...aim }, move);
-    await this.list({ who: 0, price: 4000, shipping: 600, thresholds: false });
   }
 
   async play(step: Step) {
+    if (!this.pair({ target: 0, wild: false }))
+      await this.list({ who: this.model.pairs.length, price: 4000, shipping: 600, thresholds: false });
     await this[step.do](step as never);
     // Nothing reads after a jump, so that the next command meets the deadline first.
     if (step.do !== 'wait') await this.compare();
@@ -112,7 +114,7 @@ export class Story {
   async pay(step: StepOf<'pay'>) {
     const pair = this.pair(step);
     if (!pair) return;
-    const buyer = (step.wild ? undefined : this.model.holder(pair)) ?? this.shopper(pair, step);
+    const buyer = (step.wild || step.rival ? undefined : this.model.holder(pair)) ?? this.shopper(pair, step);
     const { address_id } = this.people[buyer];
     const { card } = this.model.terms(pair, buyer);
     const [staleVersion, staleTotal] = [step.stale && step.who % 2 === 0, step.stale && step.who % 2 === 1];

@@ -11,7 +11,7 @@ const shipping = fc.constantFrom(0, 600);
 const share = fc.constantFrom(0.49, 0.5, 0.6, 0.7, 0.8, 0.9, 0.95, 1);
 /** Most steps pick a record that is still in play and the person whose turn it is; a wild one picks any. */
 const wild = fc.nat(4).map(roll => roll === 4);
-const fate = fc.constantFrom<Fate>('fine', 'fine', 'fine', 'decline', 'reply lost', 'cut off', 'never arrives', 'late', 'late');
+const fate = fc.constantFrom<Fate>('fine', 'fine', 'decline', 'reply lost', 'cut off', 'never arrives', 'late', 'late');
 const span = fc.constantFrom(HOUR, 22 * HOUR, DAY - 1, DAY, DAY, 3 * DAY, 5 * DAY, 14 * DAY);
 
 const kind = <K extends string, T>(name: K, weight: number, fields: { [F in keyof T]: fc.Arbitrary<T[F]> }) => ({
@@ -21,16 +21,16 @@ const kind = <K extends string, T>(name: K, weight: number, fields: { [F in keyo
 const aimed = { target: index, who: index, wild };
 
 const step = fc.oneof(
-  kind('list', 6, { who: index, price, shipping, thresholds: fc.boolean() }),
+  kind('list', 3, { who: index, price, shipping, thresholds: fc.boolean() }),
   kind('edit', 2, { ...aimed, change: fc.oneof(fc.record({ price }), fc.record({ shipping })) }),
   kind('remove', 1, aimed),
-  kind('offer', 9, { ...aimed, share }),
-  kind('answer', 8, { ...aimed, share, action: fc.constantFrom('accept', 'accept', 'counter', 'counter', 'decline', 'withdraw') }),
-  kind('pay', 8, { ...aimed, fate, stale: fc.nat(7).map(roll => roll === 7) }),
-  kind('moveOrder', 12, aimed),
+  kind('offer', 14, { ...aimed, share }),
+  kind('answer', 10, { ...aimed, share, action: fc.constantFrom('accept', 'accept', 'counter', 'counter', 'decline', 'withdraw') }),
+  kind('pay', 9, { ...aimed, fate, rival: fc.boolean(), stale: fc.nat(7).map(roll => roll === 7) }),
+  kind('moveOrder', 9, aimed),
   kind('addPayoutAccount', 1, { who: index }),
-  kind('wait', 3, { span }),
-  kind('pass', 3, { crash: fc.nat(3).map(roll => roll === 3), provider: fc.constantFrom('up', 'up', 'down', 'loses confirmations') }),
+  kind('wait', 2, { span }),
+  kind('pass', 2, { crash: fc.nat(3).map(roll => roll === 3), provider: fc.constantFrom('up', 'up', 'down', 'loses confirmations') }),
   kind('lateChargesArrive', 1, {})
 );
 
