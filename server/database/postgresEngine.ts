@@ -4,6 +4,7 @@ import { Client, Pool, types } from 'pg';
 import type { Logger } from '../utils/logger';
 import { OperatorError } from '../utils/OperatorError';
 import type { Engine } from './AmbientDatabase';
+import { batchWrites } from './batchWrites';
 import type { Sql } from './Database';
 import { isOutage } from './failures';
 import { MIGRATIONS, refuseNewerSchema, storedSchemaVersion } from './schemaVersion';
@@ -41,6 +42,8 @@ export async function openPostgresEngine(connectionString: string, logger: Logge
     connectionString,
     max: 20,
     keepAlive: true,
+    // Statements that do not wait for each other share a round trip.
+    pipeline: true,
     application_name: 'outgrown',
     options: '-c TimeZone=UTC',
     connectionTimeoutMillis: 5_000,
@@ -50,6 +53,7 @@ export async function openPostgresEngine(connectionString: string, logger: Logge
   pool.on('error', err => logger.warn({ err }, 'lost an idle database connection'));
   // A connection that is in use reports its loss through its next query; unheard, the event would end the process.
   pool.on('connect', client => client.on('error', () => undefined));
+  pool.on('connect', batchWrites);
 
   return {
     sql: drizzle(pool) as unknown as Sql,
