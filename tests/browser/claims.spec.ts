@@ -26,6 +26,7 @@ test('acceptance 9: a buyer reports a pair with photos, support picks credit, an
   await expect(shown(page, 'Tell us what is different')).toBeVisible();
   await field(page, 'What happened?').fill('The <i>left</i> sole is split');
   await choosePhotos(page, await drawPhoto(), await drawPhoto());
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Back').click();
