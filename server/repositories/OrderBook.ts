@@ -2,6 +2,7 @@ import { and, eq, lte, notInArray, or, type SQL } from 'drizzle-orm';
 import { daysAfter, FINAL_STATUSES, ORDER_DAYS } from '@outgrown/rules/orders';
 import type { Carrier } from '@outgrown/rules/tracking';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { orders } from '../database/schema/orders';
 
 export type StoredOrder = typeof orders.$inferSelect;
@@ -24,16 +25,15 @@ export type Purchase = { id?: string } & Pick<
 
 export const involves = (userId: string): SQL | undefined => or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId));
 
+const addOrder = prepared((db, values: Slots<typeof orders.$inferInsert>) => db.insert(orders).values(values).returning());
+
 /** Order rows as they are stored. `OrderViews` joins them for replies. */
 export class OrderBook {
   constructor(private readonly database: Database) {}
 
   async open(purchase: Purchase, paidAt: Date): Promise<StoredOrder> {
     const times = { created_at: paidAt, ship_by: daysAfter(paidAt, ORDER_DAYS.toShip), due_at: daysAfter(paidAt, ORDER_DAYS.shipReminder) };
-    const [row] = await this.database.sql
-      .insert(orders)
-      .values({ ...purchase, ...times, status: 'paid' })
-      .returning();
+    const [row] = await addOrder(this.database, { ...purchase, ...times, status: 'paid' });
     return row!;
   }
 

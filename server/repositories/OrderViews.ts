@@ -2,7 +2,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Person } from '@outgrown/rules/api/common';
 import type { OrderRole } from '@outgrown/rules/api/orders';
-import type { Database } from '../database/Database';
+import type { Database, Sql } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
 import { transfers } from '../database/schema/money';
@@ -24,19 +25,40 @@ export interface OrderView {
 const buyers = alias(users, 'buyers');
 const sellers = alias(users, 'sellers');
 
+function joined(db: Sql) {
+  return db
+    .select({
+      order: orders,
+      buyer: personColumns(buyers),
+      seller: personColumns(sellers),
+      claim: claims,
+      stars: reviews.stars,
+      payout_account_id: sellers.payout_account_id,
+      transfer_status: transfers.status,
+    })
+    .from(orders)
+    .innerJoin(buyers, eq(buyers.id, orders.buyer_id))
+    .innerJoin(sellers, eq(sellers.id, orders.seller_id))
+    .leftJoin(claims, eq(claims.order_id, orders.id))
+    .leftJoin(reviews, eq(reviews.order_id, orders.id))
+    .leftJoin(transfers, eq(transfers.order_id, orders.id));
+}
+
+const findView = prepared((db, { id }: Slots<{ id: string }>) => joined(db).where(eq(orders.id, id)));
+
 /** Orders joined with all that a screen shows of them. */
 export class OrderViews {
   constructor(private readonly database: Database) {}
 
   async one(orderId: string): Promise<OrderView | undefined> {
-    const [view] = await this.joined().where(eq(orders.id, orderId));
+    const [view] = await findView(this.database, { id: orderId });
     return view;
   }
 
   async ofUser(userId: string, role: OrderRole | undefined, page: PageRequest): Promise<Page<OrderView>> {
     const theirs = role ? eq(role === 'buying' ? orders.buyer_id : orders.seller_id, userId) : involves(userId);
     const { after, order, limit } = keyset(orders.created_at, orders.id, page);
-    const rows = await this.joined()
+    const rows = await joined(this.database.sql)
       .where(and(theirs, after))
       .orderBy(...order)
       .limit(limit);
@@ -44,35 +66,16 @@ export class OrderViews {
   }
 
   async ofClaim(claimId: string): Promise<OrderView | undefined> {
-    const [view] = await this.joined().where(eq(claims.id, claimId));
+    const [view] = await joined(this.database.sql).where(eq(claims.id, claimId));
     return view;
   }
 
   async withOpenClaims(page: PageRequest): Promise<Page<OrderView>> {
     const { after, order, limit } = keyset(claims.created_at, claims.id, page, 'oldest');
-    const rows = await this.joined()
+    const rows = await joined(this.database.sql)
       .where(and(sql`${claims.status} = 'open'`, after))
       .orderBy(...order)
       .limit(limit);
     return toPage(rows, page, ({ claim }) => ({ at: claim!.created_at, id: claim!.id }));
-  }
-
-  private joined() {
-    return this.database.sql
-      .select({
-        order: orders,
-        buyer: personColumns(buyers),
-        seller: personColumns(sellers),
-        claim: claims,
-        stars: reviews.stars,
-        payout_account_id: sellers.payout_account_id,
-        transfer_status: transfers.status,
-      })
-      .from(orders)
-      .innerJoin(buyers, eq(buyers.id, orders.buyer_id))
-      .innerJoin(sellers, eq(sellers.id, orders.seller_id))
-      .leftJoin(claims, eq(claims.order_id, orders.id))
-      .leftJoin(reviews, eq(reviews.order_id, orders.id))
-      .leftJoin(transfers, eq(transfers.order_id, orders.id));
   }
 }
