@@ -147,6 +147,7 @@ describe('search', () => {
       'cat & jack': ['Slip-on canvas'],
       'cat and jack': ['Slip-on canvas'],
       'slip on': ['Slip-on canvas'],
+      'slip ons': ['Slip-on canvas'],
       'on running': ['Cloud Play'],
       'premiere flat': ['Première ballet flats'],
       'GLIT sneaker shoes': ['Light-up Glitter Sneakers'],

@@ -85,7 +85,7 @@ export const NUMBER_PHRASES: readonly Phrase[] = [
     return size(value >= LADDER[0]!.eu ? converted(value, 'eu') : numbered(value), parts.wide);
   }),
   phrase(r`${NUMBER}(?<wide>x?w)`, byNumberIfAny),
-  phrase(r`^${NUMBER}$`, byNumberIfAny),
+  phrase(r`^${NUMBER}(?=$| (?:extra )?wide$)`, byNumberIfAny),
 ];
 
 export const WORD_PHRASES: readonly Phrase[] = [

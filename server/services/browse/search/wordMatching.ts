@@ -8,7 +8,7 @@ const SHORTEST_HALF = 3;
 /** The word with its singular or plural, where that is more than a longer ending. */
 export function formsOf(word: string): string[] {
   if (/^\d+s$/.test(word)) return [word, word.slice(0, -1)];
-  if (word.length < 4) return [word];
+  if (word.length < 3) return [word];
   if (word.endsWith('y')) return [word, `${word.slice(0, -1)}ies`];
   if (word.endsWith('ies')) return [word, word.slice(0, -1), `${word.slice(0, -3)}y`];
   if (/(s|x|z|ch|sh|o)es$/.test(word)) return [word, word.slice(0, -1), word.slice(0, -2)];
