@@ -44,6 +44,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
             <ScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
               refreshControl={onRefresh && <RefreshControl refreshing={pulled && online} onRefresh={refresh} />}
               contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }, contentStyle]}
             >

@@ -78,7 +78,7 @@ function Panel({ title, onClose, footer, scroll = true, tall, side, children }: 
               <IconButton icon="close" label={t('close')} onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
                 {children}
               </ScrollView>
             ) : (

@@ -22,5 +22,16 @@ export function lazyScreen<Module, Name extends keyof Module>(load: () => Promis
 
 type Later = typeof import('./laterScreens');
 
-export const loadLater = (): Promise<Later> => import('./laterScreens');
-export const laterScreen = <Name extends keyof Later>(name: Name): Later[Name] => lazyScreen(loadLater, name);
+let later: Later | undefined;
+
+export const loadLater = async (): Promise<Later> => (later = await import('./laterScreens'));
+
+export function laterScreen<Name extends keyof Later>(name: Name): Later[Name] {
+  const Lazy = lazyScreen(loadLater, name) as ComponentType;
+
+  return function LaterScreen(props: object): ReactElement {
+    // `lazy` would flash its spinner on each screen's first visit, even with the code already here.
+    const [Loaded] = useState(() => later?.[name] as ComponentType | undefined);
+    return <CrashBoundary>{Loaded ? <Loaded {...props} /> : <Lazy {...props} />}</CrashBoundary>;
+  } as Later[Name];
+}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useSessionStore, type Session } from '../stores/sessionStore';
 import { logFor } from '../utils/log';
 import { queryClient } from './queryClient';
@@ -6,6 +7,9 @@ import { vault } from './vault';
 
 const KEY = 'outgrown.session';
 const log = logFor('session');
+
+// A browser's tabs share one storage, so one left on the old account would write its data into the new one's cache.
+if (Platform.OS === 'web') window.addEventListener('storage', ({ key }) => key === KEY && location.reload());
 
 export const currentSession = (): Session | null => useSessionStore.getState().session;
 

@@ -143,11 +143,15 @@ test('signing out ends the session and leaves nothing on the device; signing in 
   await field(page, 'Title').fill('Half a thought');
   await tab(page, 'Profile').click();
   await expect.poll(() => storedIn(page)).toContain('Leaving Lee');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/app/profile');
+  await expect(shown(otherTab, 'Leaving Lee')).toBeVisible();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
 
   await expect(button(page, 'Sign in or create account')).toBeVisible();
   await expect(page.getByText(/You’ve been signed out/)).toBeHidden();
+  await expect(button(otherTab, 'Sign in or create account')).toBeVisible();
   await expect.poll(() => storedIn(page)).not.toMatch(new RegExp(`Leaving Lee|Half a thought|${user.token}`));
   expect((await user.call('GET', '/me')).status).toBe(401);
   await signInOnScreen(page, user);

@@ -14,6 +14,12 @@ function quit() {
   endTimers();
 }
 
+// With a cold cache Babel needs minutes for the app, which must not count against a wait for a screen.
+beforeAll(() => {
+  for (const file of ['App', 'navigation/laterScreens', 'screens/WelcomeScreen', 'screens/listing/PhotoSwiper'])
+    require(`../../../app/${file}`);
+}, 900_000);
+
 afterEach(() => {
   quit();
   wipeDevice();
