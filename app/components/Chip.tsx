@@ -34,7 +34,7 @@ export function Chip({ label, selected, removable, count, icon, trailingIcon, ro
       style={[styles.target, rest.disabled && styles.disabled, style]}
       {...rest}
     >
-      <View style={[styles.pill, lit && styles.lit]}>
+      <View style={[styles.pill, !!trailing && styles.beforeIcon, lit && styles.lit]}>
         {icon && <Icon name={icon} size={18} color={lit ? 'primary' : 'quiet'} />}
         <Text variant="small" color={ink} bold={lit} numberOfLines={1} style={styles.label}>
           {label}
@@ -71,6 +71,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
+  beforeIcon: { gap: 3, paddingRight: space.xs + 2 },
   lit: { borderColor: colors.primary, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
+import { chosenChild } from '../../utils/children';
 import { NO_FILTERS } from '../../utils/choices';
 import { chosenFilters } from '../../utils/choiceWords';
 import { space } from '../../utils/theme';
 import type { Browsing } from './useBrowsing';
 
-export function ChosenChips({ choices, change }: Browsing): ReactElement | null {
+export function ChosenChips({ choices, change, savedSizes }: Browsing): ReactElement | null {
   const { t } = useTranslation('browse');
-  const chosen = chosenFilters(choices);
+  // A chosen child's own chip already stands for the size.
+  const chosen = chosenFilters(chosenChild(choices, savedSizes) ? { ...choices, size: [] } : choices);
   if (chosen.length === 0) return null;
 
   return (

@@ -8,14 +8,14 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import type { PairResults } from '../../hooks/usePairResults';
 import { priceRangeLabel } from '../../utils/choiceWords';
-import { groupName, sizeLabel, widthName } from '../../utils/pairWords';
+import { groupName, pairCount, sizeLabel, sizePhrase, widthName } from '../../utils/pairWords';
 import { space } from '../../utils/theme';
 import { ChipSection } from './ChipSection';
 
 function labelOf(chip: SearchChip, t: TFunction<'browse'>): string {
   switch (chip.kind) {
     case 'size':
-      return chip.sizes.map(sizeLabel).join(t('empty.or')) || chip.words;
+      return chip.sizes.map((size, index) => (index === 0 ? sizeLabel(size) : sizePhrase(size))).join(t('empty.or')) || chip.words;
     case 'size_group':
       return groupName(chip.size_system);
     case 'width':
@@ -70,9 +70,7 @@ export function Understood({
               {sizes.map(size => (
                 <Chip
                   key={size.q}
-                  icon="straighten"
-                  label={sizeLabel(size)}
-                  count={counts?.size[sizeKey(size)] ?? 0}
+                  label={[sizeLabel(size), pairCount(counts?.size[sizeKey(size)] ?? 0)].join(' · ')}
                   onPress={searchFor(size.q)}
                 />
               ))}
