@@ -7,6 +7,7 @@ import { Loading } from '../components/Loading';
 import { useTheme } from '../contexts/theme';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import { laterScreen, loadLater } from './lazyScreen';
+import { CoveredScreens } from './CoveredScreens';
 import { links } from './links';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -60,6 +61,7 @@ export function Marketplace(): ReactElement {
       fallback={<Loading />}
       documentTitle={{ formatter: options => (options?.title ? t('pageTitle', { title: options.title }) : t('appName')) }}
     >
+      <CoveredScreens />
       <Stack.Navigator
         screenOptions={({ route }) =>
           route.name === 'Tabs' ? { headerShown: false } : { title: t(`screens.${route.name}`), header: stackHeader }

@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
 import { signUp } from '../support/accounts';
 import { expect } from './support/fixtures';
 import { card, expectPairs, savedSizesOf, test, tick, titlesOnPage } from './support/shop';
-import { button, expectAccessible, field, shown } from './support/steps';
+import { button, expectAccessible, field, shown, tab } from './support/steps';
 
 const TODDLER_8 = ['Puddle jumpers', 'Trail runners', 'Court classics'];
 const MIA = { label: 'Mia', size_system: 'toddler', size_value: 8 } as const;
-
-async function scrollGrid(page: Page, by: number) {
-  await page.mouse.move(200, 600);
-  await page.mouse.wheel(0, by);
-}
 
 test('acceptance 1: an empty marketplace says so on Home, and offers to set an alert', async ({ ownServer, open }) => {
   const server = await ownServer();
@@ -52,9 +46,19 @@ test('a wide screen keeps the ladder beside the grid, and columns follow the wid
   await expectPairs(page, TODDLER_8);
   await expectAccessible(page);
   await button(page, 'Clear all').click();
+  await button(page, 'Not sure? Find the size').click();
+  await field(page, 'Foot length in cm').fill('15');
+  await expectAccessible(page);
+  await button(page, 'Close').click();
 
-  const columns = () => page.getByRole('link').evaluateAll(cards => new Set(cards.map(link => Math.round(link.getBoundingClientRect().left))).size);
-  for (const [width, expected] of [[1440, 5], [1024, 4], [768, 3], [767, 2]] as const) {
+  const columns = () =>
+    page.getByRole('link').evaluateAll(cards => new Set(cards.map(link => Math.round(link.getBoundingClientRect().left))).size);
+  for (const [width, expected] of [
+    [1440, 5],
+    [1024, 4],
+    [768, 3],
+    [767, 2],
+  ] as const) {
     await page.setViewportSize({ width, height: 844 });
     await expect.poll(columns).toBe(expected);
   }
@@ -112,7 +116,10 @@ test('filters show exact counts, come off as chips, and are kept in the address'
 
   await button(page, 'Remove Like new').click();
   await button(page, 'Remove Nike').click();
-  for (const [filter, choice] of [['Width', 'Wide, 1 pair'], ['Type', 'Rain boots, 1 pair']] as const) {
+  for (const [filter, choice] of [
+    ['Width', 'Wide, 1 pair'],
+    ['Type', 'Rain boots, 1 pair'],
+  ] as const) {
     await button(page, filter).click();
     await tick(page, choice).click();
     await button(page, 'Show 1 pair').click();
@@ -154,7 +161,6 @@ test('the size finder turns a foot or a tag into a size to confirm', async ({ vi
   await expect(shown(page, /above the largest size/)).toBeVisible();
   await field(page, 'Foot length in cm').fill('17,3');
   await expect(shown(page, 'About little kid 11')).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'UK' }).click();
   await field(page, 'UK size on the tag').fill('3½');
@@ -187,7 +193,8 @@ test('setting an alert that a saved size already covers switches that one on', a
 
 test('a card says all that decides a purchase, and its heart saves the pair', async ({ visit }) => {
   const { page, parent } = await visit('/?size=toddler:8');
-  for (const words of ['Toddler 8 · Wide', 'Hunter', 'Good', '$18', '$24 with shipping']) await expect(card(page, 'Puddle jumpers')).toContainText(words);
+  for (const words of ['Toddler 8 · Wide', 'Hunter', 'Good', '$18', '$24 with shipping'])
+    await expect(card(page, 'Puddle jumpers')).toContainText(words);
   await expect(card(page, 'Puddle jumpers').locator('img')).toHaveAttribute('src', /size=thumb/);
 
   const saved = async () => (await parent.call('GET', '/saves')).body.items;
@@ -213,14 +220,19 @@ test('scrolling brings every pair once, and a visit to one keeps the place and t
   }).toPass({ intervals: [50], timeout: 60_000 });
   expect([...seen]).toEqual(Array.from({ length: 60 }, (_, index) => `Clog ${60 - index}`));
 
-  await scrollGrid(page, -400);
   await card(page, 'Clog 5').click({ trial: true });
   const place = await card(page, 'Clog 5').boundingBox();
   await card(page, 'Clog 5').click();
   await button(page, 'Buy now').waitFor();
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/brand=Crocs/);
-  await expect.poll(async () => Math.abs((await card(page, 'Clog 5').boundingBox())!.y - place!.y)).toBeLessThan(4);
+  const drift = async () => Math.abs((await card(page, 'Clog 5').boundingBox())!.y - place!.y);
+  await expect.poll(drift).toBeLessThan(4);
+
+  await tab(page, 'Profile').click();
+  await expect(card(page, 'Clog 5')).toBeHidden();
+  await tab(page, 'Home').click();
+  await expect.poll(drift).toBeLessThan(4);
 });
 
 test('skeletons come first, old results stay while new ones load, and a slow reply never replaces a newer one', async ({ visit }) => {

@@ -35,6 +35,8 @@ test('photos change by a swipe or the arrows, and open to full screen', async ({
   const photo_ids = await Promise.all([1, 2, 3].map(() => uploadPhoto(server, seller)));
   const page = await open(await signUp(server), `/l/${(await listPair(server, seller, { photo_ids })).id}`);
 
+  // The next photo is there once the carousel's code has come.
+  await page.getByLabel('Enlarge photo 2 of 3').waitFor({ state: 'attached' });
   await button(page, 'Enlarge photo 1 of 3').hover({ position: { x: 360, y: 100 } });
   await page.mouse.down();
   await page.mouse.move(30, 160, { steps: 12 });

@@ -8,7 +8,9 @@ test('acceptance 2: a parent who saved big kid 4 hears when one is listed, and i
   const [parent, seller] = await Promise.all([signUp(server), signUp(server)]);
   await seller.call('POST', '/size-alerts', { size_system: 'big_kid', size_value: 4 });
   const page = await open(parent, '/health');
-  const connected = page.waitForEvent('websocket').then(socket => socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')));
+  const connected = page
+    .waitForEvent('websocket')
+    .then(socket => socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')));
   await page.goto('/app/size-alerts');
   await button(page, 'Add a size').click();
   await button(page, /^Size:/).click();

@@ -1,59 +1,31 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
+import type { SlidesProps } from './SlidingPhotos';
 
-interface PhotoSwiperProps {
-  ids: string[];
-  index: number;
-  onIndex: (index: number) => void;
-  width: number;
-  height: number;
-  /** `swiping` tells a drag's end from a tap, which a mouse reports alike. */
-  slide: (id: string, index: number, swiping: () => boolean) => ReactElement;
-}
+const StillPhoto = ({ ids, index, slide }: SlidesProps): ReactElement => slide(ids[index] ?? '', index, () => false);
 
-/** Leaves an upward drag to the page. */
-function sidewaysOnly(pan: CarouselPanGesture): void {
-  pan.activeOffsetX([-10, 10]);
-  pan.config.touchAction = 'pan-y';
-}
+// The carousel outweighs every screen together, so a pair shows without it, and the arrows work even if it never comes.
+const SlidingPhotos = lazy(() =>
+  import('./SlidingPhotos').then(
+    module => ({ default: module.SlidingPhotos }),
+    () => ({ default: StillPhoto })
+  )
+);
 
 /** Photos that change by a swipe or by the arrows. */
-export function PhotoSwiper({ ids, index, onIndex, width, height, slide }: PhotoSwiperProps): ReactElement {
+export function PhotoSwiper(props: SlidesProps): ReactElement {
+  const { ids, index, onIndex, width, height } = props;
   const { t } = useTranslation('pair');
   const styles = useStyles();
-  const carousel = useRef<CarouselRef>(null);
-  const moving = useRef(false);
-  const [first] = useState(index);
-
-  useEffect(() => {
-    if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: true });
-  }, [index]);
+  const still = <StillPhoto {...props} />;
 
   return (
-    <GestureHandlerRootView style={{ width, height }}>
-      <Carousel
-        ref={carousel}
-        data={ids}
-        loop={false}
-        defaultIndex={first}
-        itemSize={width}
-        renderWindowSize={3}
-        scrollEnabled={ids.length > 1}
-        onConfigurePanGesture={sidewaysOnly}
-        onScrollStart={() => (moving.current = true)}
-        onSnapToItem={settled => {
-          moving.current = false;
-          onIndex(settled);
-        }}
-        renderItem={({ item, index: at }) => slide(item, at, () => moving.current)}
-        style={{ width, height }}
-      />
+    <View style={{ width, height }}>
+      <Suspense fallback={still}>{ids.length > 1 ? <SlidingPhotos {...props} /> : still}</Suspense>
       {ids.length > 1 && (
         <View style={styles.controls}>
           <IconButton
@@ -76,7 +48,7 @@ export function PhotoSwiper({ ids, index, onIndex, width, height, slide }: Photo
           <View style={styles.pill} />
         </View>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { spawnServer, type SpawnedServer, type SpawnOptions } from '../../support/spawnServer';
+import { signedInAt } from './signedInAt';
 
 export interface WindowOptions extends BrowserContextOptions {
   /** Another server than the shared one. */
@@ -11,11 +12,6 @@ interface Fixtures {
   open: (account: { id: string; token: string } | null, path?: string, options?: WindowOptions) => Promise<Page>;
   /** An empty marketplace for this test alone: for one that restarts it, moves its clock or counts every pair. */
   ownServer: (options?: SpawnOptions) => Promise<SpawnedServer>;
-}
-
-function signedInAt(origin: string, { id, token }: { id: string; token: string }) {
-  const session = { name: 'outgrown.session', value: JSON.stringify({ token, userId: id, needsOnboarding: false }) };
-  return { cookies: [], origins: [{ origin, localStorage: [session] }] };
 }
 
 /** `server` is shared by the tests of one worker, so each test makes its own accounts and pairs. */

@@ -1,0 +1,2 @@
+/** A phone keeps a covered screen laid out by itself. */
+export const CoveredScreens = (): null => null;
