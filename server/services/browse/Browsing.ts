@@ -21,7 +21,7 @@ export class Browsing {
     const counted = counts === 'true' ? tally(index, selection) : undefined;
 
     // One more than the page tells whether another follows.
-    const slots = findPairs(index, selection, { sort, after, most: Math.min(limit + 1, counted?.total ?? Infinity) });
+    const slots = findPairs(index, selection, { sort, after, most: limit + 1, total: counted?.total });
     const next = slots.length > limit ? `"${cursorAt(sort, index.standingOf(slots[limit - 1]!))}"` : 'null';
     let items = '';
     for (const slot of slots.slice(0, limit)) items += (items && ',') + index.cardJson(slot);

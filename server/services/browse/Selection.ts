@@ -6,6 +6,7 @@ import { LADDER, rungOf } from '@outgrown/rules/sizes';
 import type { Brand } from './pairIndex/BrandTable';
 import type { PairIndex } from './pairIndex/PairIndex';
 import { FITS, KINDS } from './pairIndex/shelves';
+import type { SortedEntries } from './pairIndex/SortedEntries';
 import type { Search } from './search/runSearch';
 
 /** Why a shelf is left out, a bit for each filter. A filter's own counts take in the shelves that miss only it. */
@@ -27,32 +28,41 @@ export interface Selection {
 
 const excludes = <T>(chosen: readonly T[] | undefined, value: T): boolean => !!chosen?.length && !chosen.includes(value);
 
-function fitMisses({ size, width: widths }: PairFilters, search: Search | undefined): number[] {
-  const misses = new Array<number>(FITS).fill(size?.length ? MISS.size : 0);
+// Run from source, an import is read through a getter, which is too slow for a loop over shelves.
+const [fits, kinds, widths, ladder] = [FITS, KINDS, WIDTHS, LADDER];
+
+function fitMisses({ size, width: chosenWidths }: PairFilters, search: Search | undefined): number[] {
+  const misses = new Array<number>(fits).fill(size?.length ? MISS.size : 0);
   for (const key of size ?? []) {
     const choice = readSizeChoice(key)!;
-    WIDTHS.forEach((width, at) => {
-      if ((choice.width ?? width) === width) misses[rungOf(choice)!.step * WIDTHS.length + at] = 0;
+    const first = rungOf(choice)!.step * widths.length;
+    widths.forEach((width, at) => {
+      if ((choice.width ?? width) === width) misses[first + at] = 0;
     });
   }
   return misses.map((missed, fit) => {
-    const width = WIDTHS[fit % WIDTHS.length]!;
+    const width = widths[fit % widths.length]!;
     const unsought =
-      search && (search.rungs?.includes(LADDER[Math.floor(fit / WIDTHS.length)]!) === false || (search.width ?? width) !== width);
-    return missed | (excludes(widths, width) ? MISS.width : 0) | (unsought ? MISS.search : 0);
+      search && (search.rungs?.includes(ladder[Math.floor(fit / widths.length)]!) === false || (search.width ?? width) !== width);
+    return missed | (excludes(chosenWidths, width) ? MISS.width : 0) | (unsought ? MISS.search : 0);
   });
 }
 
 function shelfMisses(filters: PairFilters, search: Search | undefined): Uint8Array {
-  const kinds: number[] = [];
+  const kindMisses: number[] = [];
   for (const condition of CONDITIONS) {
     const missed = excludes(filters.condition, condition) ? MISS.condition : 0;
-    for (const type of SHOE_TYPES) kinds.push(missed | (excludes(filters.shoe_type, type) ? MISS.shoe_type : 0));
+    for (const type of SHOE_TYPES) kindMisses.push(missed | (excludes(filters.shoe_type, type) ? MISS.shoe_type : 0));
   }
-  const misses = new Uint8Array(FITS * KINDS);
-  fitMisses(filters, search).forEach((missed, fit) => {
-    for (let kind = 0; kind < KINDS; kind++) misses[fit * KINDS + kind] = missed | kinds[kind]!;
-  });
+  const misses = new Uint8Array(fits * kinds);
+  const byFit = fitMisses(filters, search);
+  for (let fit = 0; fit < fits; fit++) {
+    const missed = byFit[fit]!;
+    // Most fits miss the same filters, and so have the same row.
+    const first = byFit.indexOf(missed);
+    if (first < fit) misses.copyWithin(fit * kinds, first * kinds, (first + 1) * kinds);
+    else for (let kind = 0; kind < kinds; kind++) misses[fit * kinds + kind] = missed | kindMisses[kind]!;
+  }
   return misses;
 }
 
@@ -69,4 +79,11 @@ export function select(index: PairIndex, filters: PairFilters, search?: Search):
     mostPrice: Math.min(filters.max_price_cents ?? Infinity, search?.mostPrice ?? Infinity, PRICE_CENTS.most),
     text: search?.text,
   };
+}
+
+/** Those that are wanted and not empty. */
+export function wantedShelves({ shelves, shelfSizes }: PairIndex, { misses }: Selection): SortedEntries[] {
+  const wanted: SortedEntries[] = [];
+  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0 && shelfSizes[shelf] !== 0) wanted.push(shelves[shelf]!);
+  return wanted;
 }

@@ -3,13 +3,21 @@ import { SHIPPING_CENTS } from '@outgrown/rules/listing';
 import type { PairIndex, Standing } from './pairIndex/PairIndex';
 import { SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
 import type { Block, Place } from './pairIndex/SortedEntries';
-import type { Selection } from './Selection';
+import { wantedShelves, type Selection } from './Selection';
 
 export interface Stretch {
   sort: Sort;
   after?: Standing | undefined;
   most: number;
+  /** How many pairs are wanted in all, if they have been counted. */
+  total?: number | undefined;
 }
+
+// Run from source, an import is read through a getter, which is too slow for the scan.
+const [shelfBits, shelfMask] = [SHELF_BITS, SHELF_MASK];
+
+/** Listing a bitset's pairs costs about this many times as much as scanning as many tags. */
+const LISTING_COST = 3;
 
 /** Adds to `found` the wanted pairs of one block, from `from` in steps of `step`, until it holds `most`. */
 function gather(
@@ -23,20 +31,48 @@ function gather(
 ): void {
   const { misses, wantedBrands, leastPrice, mostPrice, text } = selection;
   const { tags, slots, length } = block;
-  const [shelfBits, shelfMask] = [SHELF_BITS, SHELF_MASK];
+  const words = text?.words;
   for (let at = from; at >= 0 && at < length; at += step) {
     const tag = tags[at]!;
     if ((misses[tag & shelfMask]! | (wantedBrands[tag >>> shelfBits]! ^ 1)) !== 0) continue;
     const slot = slots[at]!;
-    if ((text && !text.has(slot)) || prices[slot]! < leastPrice || prices[slot]! > mostPrice) continue;
+    if ((words && ((words[slot >>> 5] ?? 0) & (1 << slot)) === 0) || prices[slot]! < leastPrice || prices[slot]! > mostPrice) continue;
     if (found.push(slot) === most) return;
   }
 }
 
+/** Every wanted pair, read from whichever are fewest: the pairs of its shelves, of its brands or with its words. */
+function gatherAll(index: PairIndex, selection: Selection, total: number): number[] {
+  const { misses, brands, text } = selection;
+  const { shelfSizes, tags } = index;
+  let onShelves = 0;
+  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) onShelves += shelfSizes[shelf]!;
+  const inBrands = brands?.reduce((sum, { byPrice }) => sum + byPrice.length, 0) ?? Infinity;
+
+  const found: number[] = [];
+  if (text && text.size() * LISTING_COST < Math.min(onShelves, inBrands)) {
+    const slots = text.array();
+    const run = { slots: new Uint32Array(slots), tags: new Uint32Array(slots.map(slot => tags[slot]!)), length: slots.length };
+    gather(index, selection, { keys: run.slots, ...run }, 0, 1, found, total);
+    return found;
+  }
+  for (const { blocks } of inBrands < onShelves ? brands!.map(brand => brand.byPrice) : wantedShelves(index, selection)) {
+    for (const block of blocks) if (found.length < total) gather(index, selection, block, 0, 1, found, total);
+  }
+  return found;
+}
+
 /** The slots of the next `most` wanted pairs, in order. */
-export function findPairs(index: PairIndex, selection: Selection, { sort, after, most }: Stretch): number[] {
+export function findPairs(index: PairIndex, selection: Selection, { sort, after, most, total }: Stretch): number[] {
   const list = sort === 'newest' ? index.byTime : index.byTotal;
   const rising = sort === 'total_asc';
+  if (total === 0) return [];
+  // The rarer the wanted pairs, the longer a scan takes to fill a page. Below this, collecting and sorting them all is quicker.
+  if (!after && total !== undefined && total * 3 < Math.sqrt(list.length)) {
+    return gatherAll(index, selection, total)
+      .sort((a, b) => (rising ? index.compare(list, a, b) : index.compare(list, b, a)))
+      .slice(0, most);
+  }
   // A price range bounds the total too, so only that part of the list need be read.
   const [leastKey, mostKey] = sort === 'newest' ? [0, 2 ** 32] : [selection.leastPrice, selection.mostPrice + SHIPPING_CENTS.most];
   const start: Place = after ? index.placeOf(list, after, rising) : list.seek(rising ? leastKey : mostKey + 1);

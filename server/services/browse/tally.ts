@@ -3,7 +3,7 @@ import { LADDER } from '@outgrown/rules/sizes';
 import type { PairIndex } from './pairIndex/PairIndex';
 import { BRAND_MASK, FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
 import type { SortedEntries } from './pairIndex/SortedEntries';
-import { MISS, type Selection } from './Selection';
+import { MISS, wantedShelves, type Selection } from './Selection';
 
 /** Each count is at its value's place in the ladder, the brand table or the rules' list. */
 export interface Tally {
@@ -15,9 +15,11 @@ export interface Tally {
   shoe_type: number[];
 }
 
-function countPriced(list: SortedEntries, { leastPrice, mostPrice }: Selection): number {
-  return leastPrice === PRICE_CENTS.least && mostPrice === PRICE_CENTS.most ? list.length : list.countBetween(leastPrice, mostPrice);
-}
+// Run from source, an import is read through a getter, which is too slow for these loops.
+const [fits, kinds, shelfBits, shelfMask, brandMask] = [FITS, KINDS, SHELF_BITS, SHELF_MASK, BRAND_MASK];
+const { least: lowestPrice, most: highestPrice } = PRICE_CENTS;
+
+const anyPrice = ({ leastPrice, mostPrice }: Selection): boolean => leastPrice === lowestPrice && mostPrice === highestPrice;
 
 /** With words to match, both counts come from one pass over the pairs that have them. */
 function countMatches(
@@ -28,7 +30,6 @@ function countMatches(
   perBrand: Int32Array
 ): void {
   const { misses, wantedBrands, leastPrice, mostPrice } = selection;
-  const [shelfBits, shelfMask] = [SHELF_BITS, SHELF_MASK];
   for (let at = 0; at < words.length; at++) {
     for (let bits = words[at]! | 0; bits !== 0; bits &= bits - 1) {
       const slot = at * 32 + 31 - Math.clz32(bits & -bits);
@@ -41,21 +42,22 @@ function countMatches(
   }
 }
 
-function countShelves({ shelves }: PairIndex, selection: Selection, perShelf: Int32Array): void {
+function countShelves({ shelves, shelfSizes }: PairIndex, selection: Selection, perShelf: Int32Array): void {
   const { brands, misses, leastPrice, mostPrice } = selection;
-  if (brands) return brands.forEach(({ byPrice }) => byPrice.tallyBetween(leastPrice, mostPrice, perShelf, 0, SHELF_MASK));
+  if (brands) return brands.forEach(({ byPrice }) => byPrice.tallyBetween(leastPrice, mostPrice, perShelf, 0, shelfMask));
+  if (anyPrice(selection)) return perShelf.set(shelfSizes);
   for (let shelf = 0; shelf < misses.length; shelf++) {
     // A shelf that misses two filters is in no count.
-    if ((misses[shelf]! & (misses[shelf]! - 1)) === 0) perShelf[shelf] = countPriced(shelves[shelf]!, selection);
+    const counted = (misses[shelf]! & (misses[shelf]! - 1)) === 0 && shelfSizes[shelf] !== 0;
+    if (counted) perShelf[shelf] = shelves[shelf]!.countBetween(leastPrice, mostPrice);
   }
 }
 
-function countBrands({ shelves, brands }: PairIndex, selection: Selection, perBrand: Int32Array): void {
+function countBrands(index: PairIndex, selection: Selection, perBrand: Int32Array): void {
   const { misses, leastPrice, mostPrice } = selection;
-  const wanted: SortedEntries[] = [];
-  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) wanted.push(shelves[shelf]!);
-  if (wanted.length === shelves.length) for (const { number, byPrice } of brands.all) perBrand[number] = countPriced(byPrice, selection);
-  else for (const shelf of wanted) shelf.tallyBetween(leastPrice, mostPrice, perBrand, SHELF_BITS, BRAND_MASK);
+  if (misses.some(missed => missed !== 0)) {
+    for (const shelf of wantedShelves(index, selection)) shelf.tallyBetween(leastPrice, mostPrice, perBrand, shelfBits, brandMask);
+  } else for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
 }
 
 const zeros = ({ length }: readonly unknown[]): number[] => new Array<number>(length).fill(0);
@@ -63,13 +65,16 @@ const zeros = ({ length }: readonly unknown[]): number[] => new Array<number>(le
 function sumShelves(perShelf: Int32Array, misses: Uint8Array, brand: Int32Array): Tally {
   const [size, width, condition, shoe_type] = [zeros(LADDER), zeros(WIDTHS), zeros(CONDITIONS), zeros(SHOE_TYPES)];
   const [conditions, types] = [condition.length, shoe_type.length];
-  const [onlySize, onlyWidth, onlyCondition, onlyType] = [MISS.size, MISS.width, MISS.condition, MISS.shoe_type];
+  const { size: onlySize, width: onlyWidth, condition: onlyCondition, shoe_type: onlyType } = MISS;
   let total = 0;
-  for (let fit = 0; fit < FITS; fit++) {
-    let [inSize, inWidth, shelf] = [0, 0, fit * KINDS];
+  for (let fit = 0; fit < fits; fit++) {
+    let inSize = 0;
+    let inWidth = 0;
+    let shelf = fit * kinds;
     for (let grade = 0; grade < conditions; grade++) {
       for (let type = 0; type < types; type++, shelf++) {
         const count = perShelf[shelf]!;
+        if (count === 0) continue;
         const missed = misses[shelf]!;
         if (missed === 0) total += count;
         if ((missed & ~onlySize) === 0) inSize += count;

@@ -30,6 +30,8 @@ export class PairIndex {
   readonly byTotal = new SortedEntries();
   /** Each shelf's pairs by price. */
   readonly shelves = SHELVES.map(() => new SortedEntries());
+  /** The same lists' lengths, side by side, where a count can read them all at once. */
+  readonly shelfSizes = new Int32Array(SHELVES.length);
   readonly brands = new BrandTable();
   readonly vocabulary = new Vocabulary();
 
@@ -65,6 +67,13 @@ export class PairIndex {
     return list.seek(key, precedes);
   }
 
+  /** Negative if the pair in slot `a` stands before the one in `b` in `list`. */
+  compare(list: SortedEntries, a: number, b: number): number {
+    const { created, prices, shipping } = this;
+    const age = created[a]! - created[b]! || this.compareId(a, this.standingOf(b).id);
+    return list === this.byTime ? age : prices[a]! + shipping[a]! - prices[b]! - shipping[b]! || -age;
+  }
+
   private slotOf(id: string): number | undefined {
     const [, key, precedes] = this.idEntry(id);
     const { block, offset } = this.byId.seek(key, precedes);
@@ -85,6 +94,7 @@ export class PairIndex {
 
     const standing = { total: pair.price_cents + pair.shipping_cents, created: pair.created_ms, id: pair.id };
     for (const [list, key, precedes] of this.entriesOf(slot, standing)) list.insert(key, precedes, slot, tag);
+    this.shelfSizes[shelf]!++;
     for (const word of pairWords(pair.title, brand.key, pair)) this.vocabulary.add(word, slot);
   }
 
@@ -94,6 +104,7 @@ export class PairIndex {
     const title = storedTitle(this.arena.read(this.cards[slot]!));
     for (const word of pairWords(title, brand.key, SHELVES[tag & SHELF_MASK]!)) this.vocabulary.remove(word, slot);
     for (const [list, key, precedes] of this.entriesOf(slot, this.standingOf(slot))) list.remove(key, precedes);
+    this.shelfSizes[tag & SHELF_MASK]!--;
     this.brands.dropIfEmpty(brand);
     this.arena.free(this.cards[slot]!);
     this.vacant.push(slot);

@@ -31,7 +31,7 @@ function sameFrom(typed: string, from: number, word: string, wordFrom: number, w
 
 /** Whether one wrong, missing, extra or swapped letter turns `typed` into `word` or its singular or, unless `whole`, its beginning. */
 function oneSlipFrom(typed: string, word: string, whole: boolean): boolean {
-  if (word.length < typed.length - 1) return false;
+  if (word.length < typed.length - 1 || (whole && word.length > typed.length + 2)) return false;
   let at = 0;
   while (at < typed.length && typed.charCodeAt(at) === word.charCodeAt(at)) at++;
   return (
@@ -46,13 +46,14 @@ function oneSlipFrom(typed: string, word: string, whole: boolean): boolean {
 export function corrections(vocabulary: Vocabulary, typed: string): string[] {
   if (typed.length < SHORTEST_CORRECTED || /\d/.test(typed)) return [];
   const forms = formsOf(typed);
-  const [first, second] = [typed.charCodeAt(0), typed.charCodeAt(1)];
+  const [first, second, mark] = [typed.charCodeAt(0), typed.charCodeAt(1), MARK.charCodeAt(0)];
   // One slip leaves one of the first two letters among the word's first two.
   const opens = (opening: string): boolean => {
-    const [a, b] = [opening.charCodeAt(0), opening.charCodeAt(1)];
-    return (a === first || a === second || b === first || b === second) && opening[0] !== MARK;
+    const a = opening.charCodeAt(0);
+    const b = opening.charCodeAt(1);
+    return (a === first || a === second || b === first || b === second) && a !== mark;
   };
-  let found = vocabulary.search(opens, word => forms.some(form => oneSlipFrom(form, word, true)));
+  let found = [...new Set(forms.flatMap(form => vocabulary.search(opens, word => oneSlipFrom(form, word, true))))];
   if (found.length === 0 && typed.length >= SHORTEST_CORRECTED_BEGINNING)
     found = vocabulary.search(opens, word => oneSlipFrom(typed, word, false));
   return found.sort((a, b) => vocabulary.countOf(b) - vocabulary.countOf(a) || (a < b ? -1 : 1));
