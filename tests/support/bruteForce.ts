@@ -20,7 +20,7 @@ function passes(pair: PairCard, facet: Facet, chosen: string[] = []) {
   return chosen.some(choice => choice.toLowerCase() === value || (facet === 'size' && choice === `${value}:${pair.width}`));
 }
 
-const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 const newest = (a: PairCard, b: PairCard) => compare(b.created_at, a.created_at) || compare(b.id, a.id);
 const cheapest = (a: PairCard, b: PairCard) => a.price_cents + a.shipping_cents - b.price_cents - b.shipping_cents || newest(a, b);
 export const ORDERS: Record<Sort, typeof newest> = { newest, total_asc: cheapest, total_desc: (a, b) => cheapest(b, a) };

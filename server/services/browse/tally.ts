@@ -2,7 +2,6 @@ import { CONDITIONS, PRICE_CENTS, SHOE_TYPES, WIDTHS } from '@outgrown/rules/lis
 import { LADDER } from '@outgrown/rules/sizes';
 import type { PairIndex } from './pairIndex/PairIndex';
 import { BRAND_MASK, FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
-import type { SortedEntries } from './pairIndex/SortedEntries';
 import { MISS, wantedShelves, type Selection } from './Selection';
 
 /** Each count is at its value's place in the ladder, the brand table or the rules' list. */
