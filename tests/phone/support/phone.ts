@@ -16,7 +16,7 @@ function quit() {
 
 // With a cold cache Babel needs minutes for the app, which must not count against a wait for a screen.
 beforeAll(() => {
-  for (const file of ['App', 'navigation/laterScreens', 'screens/WelcomeScreen', 'screens/listing/PhotoSwiper'])
+  for (const file of ['App', 'navigation/laterScreens', 'screens/WelcomeScreen', 'screens/listing/SlidingPhotos'])
     require(`../../../app/${file}`);
 }, 900_000);
 
