@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from '../contexts/theme';
 import type { Palette, Tone } from '../utils/theme';
 
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 24, color = 'quiet', tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color = 'quiet', tone }: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   return <MaterialIcons aria-hidden name={name} size={size} color={tone ? tones[tone].ink : colors[color]} />;
-}
+});

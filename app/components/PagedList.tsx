@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset, useLayout } from '../contexts/layout';
@@ -31,6 +31,7 @@ export function PagedList<Item extends object>({ query, renderItem, empty, bare,
   const online = useOnline();
   const paddingBottom = useBottomInset() + space.md;
   const [pulled, setPulled] = useState(false);
+  const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
   const readable = { paddingTop: space.md, paddingHorizontal: space.md + Math.max(0, (width - size.readable) / 2) };
 
   const refresh = (): void => {
@@ -45,7 +46,7 @@ export function PagedList<Item extends object>({ query, renderItem, empty, bare,
   return (
     <FlashList
       data={query.data}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={renderRow}
       keyExtractor={idOf}
       ItemSeparatorComponent={bare ? undefined : Gap}
       ListEmptyComponent={query.data ? empty : <NotLoaded query={query} />}

@@ -1,8 +1,8 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
 import { dollars } from '@outgrown/rules/money';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../contexts/theme';
 import { conditionName, fitLabel } from '../utils/pairWords';
 import { Icon } from './Icon';
@@ -19,6 +19,12 @@ interface PairTileProps {
   own: boolean;
   onOpen: (id: string) => void;
   onSave: (id: string, saved: boolean) => void;
+}
+
+/** When a card is reused for another pair, its words change in one frame and its photo in a later one. */
+function Cover({ id }: { id: string | null }): ReactElement {
+  const settled = useDeferredValue(id) === id;
+  return <Photo id={settled ? id : null} style={useStyles().photo} />;
 }
 
 /** A pair's card. The heart lies over the link and not inside it, so that a screen reader reaches both. */
@@ -40,7 +46,7 @@ export const PairTile = memo(function PairTile({ pair, saved, own, onOpen, onSav
         style={styles.link}
       >
         <View>
-          <Photo id={pair.cover_id} style={styles.photo} />
+          <Cover id={pair.cover_id} />
           {gone && (
             <View style={styles.scrim}>
               <Text color="onScrim" bold center>
@@ -91,7 +97,7 @@ export const PairTile = memo(function PairTile({ pair, saved, own, onOpen, onSav
   );
 });
 
-const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
   card: { flexGrow: 1, borderRadius: radius.md, backgroundColor: colors.card, ...shadow.low },
   link: { flexGrow: 1, borderRadius: radius.md, overflow: 'hidden' },
   photo: { width: '100%', aspectRatio: TILE_PHOTO_RATIO },
@@ -100,7 +106,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   sizeTag: { left: space.xs + 2, bottom: space.xs + 2, maxWidth: '92%', backgroundColor: colors.card },
   ownTag: { top: space.xs + 2, right: space.xs + 2, backgroundColor: colors.accent, pointerEvents: 'none' },
   words: { flexGrow: 1, padding: space.sm, paddingHorizontal: space.sm + 2 },
-  title: { flexGrow: 1, marginBottom: space.xs },
+  // Room for two lines makes rows equally high, so the list need not lay itself out again for each new one.
+  title: { flexGrow: 1, minHeight: 2 * type.small.lineHeight * PixelRatio.getFontScale(), marginBottom: space.xs },
   priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
   heart: { position: 'absolute', top: 0, right: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   heartDisc: { padding: space.xs + 2, borderRadius: radius.pill, backgroundColor: colors.card },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../contexts/theme';
 import { type, type Palette } from '../utils/theme';
@@ -10,9 +10,9 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', bold, center, style, ...rest }: TextProps): ReactElement {
+export const Text = memo(function Text({ variant = 'body', color = 'text', bold, center, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme();
   return <NativeText style={[styles[variant], { color: colors[color] }, bold && styles.bold, center && styles.center, style]} {...rest} />;
-}
+});
 
 const styles = StyleSheet.create({ ...type, bold: { fontWeight: '600' }, center: { textAlign: 'center' } });

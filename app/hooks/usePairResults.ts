@@ -19,6 +19,9 @@ export interface PairResults extends Paged<PairCard> {
   waysOut: WayOut[];
 }
 
+/** The first page is small, to show soon. Each later one redraws the screen mid-scroll, so they are few. */
+const LATER_PAGE = 96;
+
 type Pages = InfiniteData<BrowsePage, string | null>;
 
 /** Refreshing reads every loaded page again, and would move the pairs under a parent who has scrolled far. */
@@ -34,7 +37,7 @@ export function usePairResults(choices: Choices): PairResults {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<BrowsePage>('/listings', { params: { ...params, ...(cursor ? { cursor } : { counts: true }) }, signal }),
+      api.get<BrowsePage>('/listings', { params: { ...params, ...(cursor ? { cursor, limit: LATER_PAGE } : { counts: true }) }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.next_cursor,
     placeholderData: keepPreviousData,

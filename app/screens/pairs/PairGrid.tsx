@@ -1,6 +1,6 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '../../components/PagedList';
@@ -24,6 +24,7 @@ export function PairGrid({ query, empty, header, ref, ...events }: PairGridProps
   const styles = useStyles();
   const { columns } = useLayout();
   const tile = usePairTile(events);
+  const cell = useCallback((pair: PairCard) => <View style={styles.cell}>{tile(pair)}</View>, [styles, tile]);
   const firstLoad = !query.data && query.isFetching;
 
   return (
@@ -32,7 +33,7 @@ export function PairGrid({ query, empty, header, ref, ...events }: PairGridProps
       bare
       query={query}
       numColumns={columns}
-      renderItem={pair => <View style={styles.cell}>{tile(pair)}</View>}
+      renderItem={cell}
       empty={empty}
       ListHeaderComponent={header}
       keyboardDismissMode="on-drag"
