@@ -18,6 +18,9 @@ export interface Tally {
 const [fits, kinds, shelfBits, shelfMask, brandMask] = [FITS, KINDS, SHELF_BITS, SHELF_MASK, BRAND_MASK];
 const { least: lowestPrice, most: highestPrice } = PRICE_CENTS;
 
+/** A count begins and ends within one call, so all can share this. */
+const SCRATCH = new Int32Array(fits * kinds);
+
 const anyPrice = ({ leastPrice, mostPrice }: Selection): boolean => leastPrice === lowestPrice && mostPrice === highestPrice;
 
 /** With words to match, both counts come from one pass over the pairs that have them. */
@@ -55,7 +58,9 @@ function countShelves({ shelves, shelfSizes }: PairIndex, selection: Selection, 
 function countBrands(index: PairIndex, selection: Selection, perBrand: Int32Array): void {
   const { misses, leastPrice, mostPrice } = selection;
   if (misses.some(missed => missed !== 0)) {
-    for (const shelf of wantedShelves(index, selection)) shelf.tallyBetween(leastPrice, mostPrice, perBrand, shelfBits, brandMask);
+    // Most shelves are short, so looking up a range that is not there would be much of the work.
+    const [least, most] = anyPrice(selection) ? [0, Infinity] : [leastPrice, mostPrice];
+    for (const shelf of wantedShelves(index, selection)) shelf.tallyBetween(least, most, perBrand, shelfBits, brandMask);
   } else for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
 }
 
@@ -67,30 +72,34 @@ function sumShelves(perShelf: Int32Array, misses: Uint8Array, brand: Int32Array)
   const { size: onlySize, width: onlyWidth, condition: onlyCondition, shoe_type: onlyType } = MISS;
   let total = 0;
   for (let fit = 0; fit < fits; fit++) {
+    let inAll = 0;
     let inSize = 0;
     let inWidth = 0;
     let shelf = fit * kinds;
     for (let grade = 0; grade < conditions; grade++) {
       for (let type = 0; type < types; type++, shelf++) {
         const count = perShelf[shelf]!;
-        if (count === 0) continue;
         const missed = misses[shelf]!;
-        if (missed === 0) total += count;
-        if ((missed & ~onlySize) === 0) inSize += count;
-        if ((missed & ~onlyWidth) === 0) inWidth += count;
-        if ((missed & ~onlyCondition) === 0) condition[grade]! += count;
-        if ((missed & ~onlyType) === 0) shoe_type[type]! += count;
+        if (missed === onlySize) inSize += count;
+        else if (missed === 0) {
+          inAll += count;
+          condition[grade]! += count;
+          shoe_type[type]! += count;
+        } else if (missed === onlyWidth) inWidth += count;
+        else if (missed === onlyCondition) condition[grade]! += count;
+        else if (missed === onlyType) shoe_type[type]! += count;
       }
     }
-    size[Math.floor(fit / width.length)]! += inSize;
-    width[fit % width.length]! += inWidth;
+    size[Math.floor(fit / width.length)]! += inAll + inSize;
+    width[fit % width.length]! += inAll + inWidth;
+    total += inAll;
   }
   return { total, size, brand, condition, width, shoe_type };
 }
 
 /** Exact counts. Without `byBrand` the brand counts may be left at zero, which saves a pass. */
 export function tally(index: PairIndex, selection: Selection, { byBrand } = { byBrand: true }): Tally {
-  const perShelf = new Int32Array(selection.misses.length);
+  const perShelf = SCRATCH.fill(0);
   const perBrand = new Int32Array(selection.wantedBrands.length);
   if (selection.text) countMatches(index, selection, selection.text.words, perShelf, perBrand);
   else if (selection.leastPrice <= selection.mostPrice) {

@@ -110,7 +110,8 @@ export class SortedEntries {
 }
 
 function countBelow({ keys, length }: Block, key: number): number {
-  if (keys[0]! >= key) return 0;
+  if (key === Infinity) return length;
+  if (key === 0 || keys[0]! >= key) return 0;
   if (keys[length - 1]! < key) return length;
   let count = 1;
   for (let end = length - 1; count < end;) {
