@@ -10,7 +10,7 @@ import { type Call, callApi } from './callApi';
 
 export type Env = Record<string, string | undefined>;
 
-const OUTGROWN = ['--max-semi-space-size=4', '--import', 'tsx', 'server/commands/outgrown.ts'];
+const OUTGROWN = ['--max-semi-space-size=4', '--heap-growing-percent=30', '--import', 'tsx', 'server/commands/outgrown.ts'];
 
 /** A Node program in a process of its own, with none of the developer's settings. */
 export class Program {
