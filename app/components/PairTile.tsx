@@ -1,6 +1,6 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
 import { dollars } from '@outgrown/rules/money';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../contexts/theme';
@@ -19,12 +19,6 @@ interface PairTileProps {
   own: boolean;
   onOpen: (id: string) => void;
   onSave: (id: string, saved: boolean) => void;
-}
-
-/** When a card is reused for another pair, its words change in one frame and its photo in a later one. */
-function Cover({ id }: { id: string | null }): ReactElement {
-  const settled = useDeferredValue(id) === id;
-  return <Photo id={settled ? id : null} style={useStyles().photo} />;
 }
 
 /** A pair's card. The heart lies over the link and not inside it, so that a screen reader reaches both. */
@@ -46,7 +40,7 @@ export const PairTile = memo(function PairTile({ pair, saved, own, onOpen, onSav
         style={styles.link}
       >
         <View>
-          <Cover id={pair.cover_id} />
+          <Photo id={pair.cover_id} style={styles.photo} />
           {gone && (
             <View style={styles.scrim}>
               <Text color="onScrim" bold center>

@@ -32,6 +32,7 @@ test('a number that names two sizes is asked about', async ({ visit }) => {
 
 test('replies that arrive in the middle of typing lose no keystroke', async ({ visit }) => {
   const { page } = await visit('/app/search');
+  await card(page, 'Garden sandals').scrollIntoViewIfNeeded();
   await searchBox(page).click();
   for (const part of ['trail ', 'run', 'ners']) {
     await Promise.all([page.waitForRequest(/\/listings\?.*q=/), page.keyboard.type(part)]);

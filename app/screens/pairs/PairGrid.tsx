@@ -2,7 +2,7 @@ import type { PairCard } from '@outgrown/rules/api/listings';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { PagedList } from '../../components/PagedList';
 import { TILE_PHOTO_RATIO } from '../../components/PairTile';
 import { useLayout } from '../../contexts/layout';
@@ -36,7 +36,8 @@ export function PairGrid({ query, empty, header, ref, ...events }: PairGridProps
       renderItem={cell}
       empty={empty}
       ListHeaderComponent={header}
-      keyboardDismissMode="on-drag"
+      // On the web any scroll counts as a drag, even the jump to the top for new results while someone types.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.grid}
       {...(firstLoad && { ListEmptyComponent: <Skeletons columns={columns} /> })}
