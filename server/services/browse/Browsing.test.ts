@@ -109,7 +109,7 @@ async function checkPages(wish: Wish, sort, limit: number, between) {
   for (let turn = 0; turn < 3; turn++) {
     const { matches, counts } = bruteForce(pairs.values(), wish, sort);
     const rest = matches.filter(pair => !last || ORDERS[sort](last, pair) < 0);
-    const page = await browse({ ...wish, sort, limit, cursor, counts: turn !== 1 });
+    const page = await browse({ ...wish, sort, limit, cursor, counts: (turn + limit) % 2 === 0 });
     expect(page.items).toEqual(rest.slice(0, limit));
     expect(page.next_cursor === null).toBe(rest.length <= limit);
     if (page.counts) expect(comparable(page.counts)).toEqual(counts);

@@ -41,25 +41,35 @@ function gather(
   }
 }
 
-/** Every wanted pair, read from whichever are fewest: the pairs of its shelves, of its brands or with its words. */
-function gatherAll(index: PairIndex, selection: Selection, total: number): number[] {
+/**
+ * Every wanted pair if they are few, read from whichever are fewest: the pairs of their shelves, of their brands or with their words.
+ * The rarer they are, the longer a scan takes to fill a page, and the quicker it is to collect and sort them all.
+ */
+function gatherFew(index: PairIndex, selection: Selection, counted: number | undefined): number[] | undefined {
   const { misses, brands, text } = selection;
   const { shelfSizes, tags } = index;
+  const all = index.byTime.length;
+  const few = Math.sqrt(all) / 3;
+  if (counted !== undefined && counted >= few) return undefined;
   let onShelves = 0;
   for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) onShelves += shelfSizes[shelf]!;
-  const inBrands = brands?.reduce((sum, { byPrice }) => sum + byPrice.length, 0) ?? Infinity;
+  const inBrands = brands?.reduce((sum, { byPrice }) => sum + byPrice.length, 0) ?? all;
+  const withWords = text?.size() ?? all;
+  if (counted === undefined && onShelves * (inBrands / all) * (withWords / all) >= few) return undefined;
 
+  // Without a count that was a guess, so give up if it proves far too low.
+  const total = counted ?? Math.ceil(few * 3);
   const found: number[] = [];
-  if (text && text.size() * LISTING_COST < Math.min(onShelves, inBrands)) {
+  if (text && withWords * LISTING_COST < Math.min(onShelves, inBrands)) {
     const slots = text.array();
     const run = { slots: new Uint32Array(slots), tags: new Uint32Array(slots.map(slot => tags[slot]!)), length: slots.length };
     gather(index, selection, { keys: run.slots, ...run }, 0, 1, found, total);
-    return found;
+  } else {
+    for (const { blocks } of brands && inBrands < onShelves ? brands.map(brand => brand.byPrice) : wantedShelves(index, selection)) {
+      for (const block of blocks) if (found.length < total) gather(index, selection, block, 0, 1, found, total);
+    }
   }
-  for (const { blocks } of inBrands < onShelves ? brands!.map(brand => brand.byPrice) : wantedShelves(index, selection)) {
-    for (const block of blocks) if (found.length < total) gather(index, selection, block, 0, 1, found, total);
-  }
-  return found;
+  return counted === undefined && found.length === total ? undefined : found;
 }
 
 /** The slots of the next `most` wanted pairs, in order. */
@@ -67,12 +77,8 @@ export function findPairs(index: PairIndex, selection: Selection, { sort, after,
   const list = sort === 'newest' ? index.byTime : index.byTotal;
   const rising = sort === 'total_asc';
   if (total === 0) return [];
-  // The rarer the wanted pairs, the longer a scan takes to fill a page. Below this, collecting and sorting them all is quicker.
-  if (!after && total !== undefined && total * 3 < Math.sqrt(list.length)) {
-    return gatherAll(index, selection, total)
-      .sort((a, b) => (rising ? index.compare(list, a, b) : index.compare(list, b, a)))
-      .slice(0, most);
-  }
+  const few = after ? undefined : gatherFew(index, selection, total);
+  if (few) return few.sort((a, b) => (rising ? index.compare(list, a, b) : index.compare(list, b, a))).slice(0, most);
   // A price range bounds the total too, so only that part of the list need be read.
   const [leastKey, mostKey] = sort === 'newest' ? [0, 2 ** 32] : [selection.leastPrice, selection.mostPrice + SHIPPING_CENTS.most];
   const start: Place = after ? index.placeOf(list, after, rising) : list.seek(rising ? leastKey : mostKey + 1);
