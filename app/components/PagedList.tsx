@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useBottomInset, useLayout } from '../contexts/layout';
 import { useOnline } from '../contexts/online';
 import type { Paged } from '../utils/loadable';
@@ -10,13 +10,16 @@ import { Banner } from './Banner';
 import { Loading } from './Loading';
 import { NotLoaded } from './QueryView';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+interface PagedListProps<Item> {
   query: Paged<Item>;
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
-  /** Edge to edge with no gaps, for a grid that spaces its own cells. */
+  keyExtractor?: (item: Item, index: number) => string;
+  ListHeaderComponent?: ReactElement | null;
+  /** Rows run edge to edge, with no gaps. */
   bare?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  /** Makes it a grid: edge to edge, with recycled cells that space themselves. */
+  grid?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
@@ -25,7 +28,7 @@ const idOf = (item: object, index: number): string => String('id' in item ? item
 const NEWEST_IN_VIEW = { disabled: true };
 
 /** A list with its loading, error and empty states, pull to refresh, and more pages as the end comes near. */
-export function PagedList<Item extends object>({ query, renderItem, empty, bare, ...list }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item extends object>({ query, renderItem, empty, bare, grid, ...list }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { width } = useLayout();
   const online = useOnline();
@@ -43,24 +46,27 @@ export function PagedList<Item extends object>({ query, renderItem, empty, bare,
     <Banner tone="error" message={t('errors.moreFailed')} actions={retryMore} style={styles.more} />
   ) : null;
 
-  return (
-    <FlashList
-      data={query.data}
-      renderItem={renderRow}
-      keyExtractor={idOf}
-      ItemSeparatorComponent={bare ? undefined : Gap}
-      ListEmptyComponent={query.data ? empty : <NotLoaded query={query} />}
-      ListFooterComponent={query.loadingMore ? <Loading /> : failure}
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={1}
-      refreshing={pulled && online}
-      onRefresh={refresh}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NEWEST_IN_VIEW}
-      {...list}
-      contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, !bare && readable, list.contentContainerStyle])}
-    />
-  );
+  const paged = {
+    data: query.data,
+    renderItem: renderRow,
+    keyExtractor: idOf,
+    ListEmptyComponent: query.data ? empty : <NotLoaded query={query} />,
+    ListFooterComponent: query.loadingMore ? <Loading /> : failure,
+    onEndReached: query.loadMore,
+    onEndReachedThreshold: 1,
+    refreshing: pulled && online,
+    onRefresh: refresh,
+    keyboardShouldPersistTaps: 'handled' as const,
+    ...list,
+  };
+
+  // Rows arrive live at the top. Recycled cells would leave them out of order for the keyboard and screen readers.
+  if (!grid)
+    return (
+      <FlatList {...paged} ItemSeparatorComponent={bare ? undefined : Gap} contentContainerStyle={[{ paddingBottom }, !bare && readable]} />
+    );
+  const padding = StyleSheet.flatten([{ paddingBottom }, grid.contentContainerStyle]);
+  return <FlashList {...paged} maintainVisibleContentPosition={NEWEST_IN_VIEW} {...grid} contentContainerStyle={padding} />;
 }
 
 const styles = StyleSheet.create({ gap: { height: space.sm + space.xs }, more: { marginTop: space.md } });

@@ -18,6 +18,8 @@ test('the inbox counts what is unread, and each item opens what it is about', as
   await buyPair(server, buyer, (await listPair(server, seller, { title: 'Green sandals' })).id);
   const unread = button(page, /^Unread\./);
   await expect(unread).toHaveCount(3);
+  // The page's order is the one that the keyboard and a screen reader follow.
+  await expect(unread).toContainText(['Green sandals', 'Blue sneakers', 'Red boots']);
   await expectAccessible(page);
 
   await button(page, /^Unread\..*Blue sneakers/).click();

@@ -29,18 +29,19 @@ export function PairGrid({ query, empty, header, ref, ...events }: PairGridProps
 
   return (
     <PagedList
-      ref={ref}
-      bare
       query={query}
-      numColumns={columns}
       renderItem={cell}
       empty={empty}
       ListHeaderComponent={header}
-      // On the web any scroll counts as a drag, even the jump to the top for new results while someone types.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      onEndReachedThreshold={2}
-      contentContainerStyle={styles.grid}
-      {...(firstLoad && { ListEmptyComponent: <Skeletons columns={columns} /> })}
+      grid={{
+        ref,
+        numColumns: columns,
+        // On the web any scroll counts as a drag, even the jump to the top for new results while someone types.
+        keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+        onEndReachedThreshold: 2,
+        contentContainerStyle: styles.grid,
+        ...(firstLoad && { ListEmptyComponent: <Skeletons columns={columns} /> }),
+      }}
     />
   );
 }
