@@ -28,6 +28,14 @@ program
     await (await import('./serve')).serve(settings);
   });
 
+program
+  .command('demo')
+  .description('serve a made-up marketplace from ./demo-data, and print its accounts')
+  .action(async () => {
+    const settings = readSettings(process.env);
+    await (await import('./demo')).demo(settings);
+  });
+
 const support = program.command('support').description('choose who decides claims; /support shows a signed-in user their account id');
 support
   .command('grant <account-id>')
