@@ -33,6 +33,9 @@ async function capture(server: ServeProcess): Promise<Buffer[]> {
     for (const route of ['/', `/l/${savedId}`, `/app/offers/${countered.id}`, `/app/checkout/${accepted.listing_id}`]) {
       await page.goto(server.url + route, { waitUntil: 'networkidle' });
       await page.locator('img[src*="/media/"]:visible').first().waitFor();
+      await page
+        .locator('img:visible')
+        .evaluateAll((images: HTMLImageElement[]) => Promise.all(images.slice(0, 4).map(image => image.decode())));
       shots.push(await page.screenshot({ animations: 'disabled' }));
     }
     return shots;
