@@ -162,8 +162,11 @@ test('an ended session returns to Welcome, and the draft is there after signing 
   const user = await signUp(server);
   const page = await open(user, '/app/sell');
   await field(page, 'Title').fill('Half a thought');
+  await expect.poll(() => storedIn(page)).toContain('Half a thought');
+  // An open app notices by itself, and a reload after that has nothing left to say. So the session ends while it is closed.
+  await page.goto('/health');
   await user.call('DELETE', '/auth/session');
-  await page.reload();
+  await page.goto('/app/sell');
   await expect(shown(page, /You’ve been signed out/)).toBeVisible();
   await signInOnScreen(page, user);
   await expect(field(page, 'Title')).toHaveValue('Half a thought');
