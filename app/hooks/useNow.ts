@@ -1,11 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
+import { serverNow } from '../services/serverClock';
+import { useClockStore } from '../stores/clockStore';
 
-/** The time in milliseconds, read again at each interval. */
+/** The server's time in milliseconds, in steps of `everyMs`. */
 export function useNow(everyMs: number): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
-    return () => clearInterval(timer);
-  }, [everyMs]);
-  return now;
+  const subscribe = useCallback(
+    (tick: () => void) => {
+      const timer = setInterval(tick, everyMs);
+      const unsubscribe = useClockStore.subscribe(tick);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+    [everyMs]
+  );
+  return useSyncExternalStore(subscribe, () => Math.floor(serverNow() / everyMs) * everyMs);
 }
