@@ -55,6 +55,7 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: size.control,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -17,5 +17,5 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -8,12 +8,14 @@ import { Sheet, type SheetProps } from './Sheet';
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
   submit: ButtonProps;
   error: unknown;
+  /** Stays in view above the button. */
+  note?: ReactNode;
   /** Something has been typed, so closing asks first. */
   changed: boolean;
 }
 
 /** An open sheet that holds a form. */
-export function FormSheet({ title, onClose, submit, error, changed, children }: PropsWithChildren<FormSheetProps>): ReactElement {
+export function FormSheet({ title, onClose, submit, error, note, changed, children }: PropsWithChildren<FormSheetProps>): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const answers: ButtonProps[] = [
@@ -25,12 +27,19 @@ export function FormSheet({ title, onClose, submit, error, changed, children }: 
   ) : (
     <>
       <ErrorBanner error={error} />
+      {note}
       <Button {...submit} />
     </>
   );
+  const close = (): void => {
+    // What is already on its way cannot be discarded.
+    if (submit.busy) return;
+    if (changed) setAsking(true);
+    else onClose();
+  };
 
   return (
-    <Sheet visible title={title} onClose={changed ? () => setAsking(true) : onClose} footer={footer}>
+    <Sheet visible title={title} onClose={close} footer={footer}>
       {children}
     </Sheet>
   );

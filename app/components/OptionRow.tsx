@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../contexts/layout';
 import { space } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -25,6 +26,13 @@ interface OptionRowProps {
 /** One line in a list of choices. */
 export function OptionRow({ label, hint, detail, role = 'button', selected = false, icon, onPress }: OptionRowProps): ReactElement {
   const mark = role === 'button' ? icon : MARKS[role][Number(selected)];
+  const { largeText } = useLayout();
+  const detailText = !!detail && (
+    <Text variant="small" color="quiet">
+      {detail}
+    </Text>
+  );
+
   return (
     <Tappable
       role={role}
@@ -41,12 +49,9 @@ export function OptionRow({ label, hint, detail, role = 'button', selected = fal
             {hint}
           </Text>
         )}
+        {largeText && detailText}
       </View>
-      {!!detail && (
-        <Text variant="small" color="quiet">
-          {detail}
-        </Text>
-      )}
+      {!largeText && detailText}
     </Tappable>
   );
 }

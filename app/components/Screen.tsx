@@ -34,11 +34,10 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
     void onRefresh?.().finally(() => setPulled(false));
   };
 
-  return (
-    <View style={styles.page}>
-      {header}
-      {offlineBanner && <OfflineBanner />}
-      <AboveKeyboard>
+  const body = (cramped: boolean): ReactElement => {
+    const pinned = !!footer && !(cramped && scroll);
+    return (
+      <>
         <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
           {scroll ? (
             <ScrollView
@@ -46,20 +45,29 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
               refreshControl={onRefresh && <RefreshControl refreshing={pulled && online} onRefresh={refresh} />}
-              contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }, contentStyle]}
+              contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (pinned ? 0 : bottom) }, contentStyle]}
             >
               {children}
+              {!pinned && footer}
             </ScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
         </View>
-        {!!footer && (
+        {pinned && (
           <View style={[styles.footer, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
             <View style={[styles.column, styles.footerContent]}>{footer}</View>
           </View>
         )}
-      </AboveKeyboard>
+      </>
+    );
+  };
+
+  return (
+    <View style={styles.page}>
+      {header}
+      {offlineBanner && <OfflineBanner />}
+      <AboveKeyboard spare={footer ? bottom : 0}>{body}</AboveKeyboard>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../contexts/layout';
 import { makeStyles } from '../contexts/theme';
@@ -8,8 +8,8 @@ import { space } from '../utils/theme';
 import { carryToastOver } from '../utils/toast';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
 
 export interface SheetProps {
   visible: boolean;
@@ -30,23 +30,20 @@ export interface SheetProps {
  * iOS cannot show two side by side: to open a sheet from a sheet, put it among the first one's children.
  */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   if (!props.visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <Panel {...props} />
-      <ToastHost />
-    </Modal>
+    <Overlay label={props.title} onClose={props.onClose}>
+      <View style={styles.scrim}>
+        <AboveKeyboard spare={props.footer ? bottom : 0}>{cramped => <Panel {...props} cramped={cramped} />}</AboveKeyboard>
+      </View>
+    </Overlay>
   );
 }
 
-function Panel({ title, onClose, footer, scroll = true, tall, side, children }: PropsWithChildren<SheetProps>): ReactElement {
+function Panel(props: PropsWithChildren<SheetProps & { cramped: boolean }>): ReactElement {
+  const { title, onClose, footer, scroll = true, tall, side, cramped, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -59,35 +56,30 @@ function Panel({ title, onClose, footer, scroll = true, tall, side, children }: 
   }, [distance]);
 
   const shape = side ? [styles.side, { paddingTop: insets.top }] : [dialog ? styles.dialog : styles.bottom, tall && styles.tall];
+  const pinned = !!footer && !(cramped && scroll);
+  const edges = !dialog && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: side ? 0 : insets.right };
   const motion = { transform: [side ? { translateX: distance } : { translateY: distance }] };
 
   return (
-    <View style={styles.scrim}>
-      <AboveKeyboard>
-        <View style={[styles.stage, dialog && styles.centred, !side && { paddingTop: insets.top + space.lg }]}>
-          <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <Animated.View
-            accessibilityViewIsModal
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, shape, !dialog && { paddingBottom: insets.bottom }, motion]}
-          >
-            <View style={styles.top}>
-              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} onPress={onClose} />
-            </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.body}>{children}</View>
-            )}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
+    <View style={[styles.stage, dialog && styles.centred, !side && { paddingTop: insets.top + (cramped ? 0 : space.lg) }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <Animated.View accessibilityViewIsModal onAccessibilityEscape={onClose} style={[styles.panel, shape, edges, motion]}>
+        <View style={styles.top}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
         </View>
-      </AboveKeyboard>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
+            {children}
+            {!pinned && footer}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {pinned && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../contexts/theme';
+import { browserTextScale, LARGEST_TEXT, textSize } from '../utils/textSize';
 import { type, type Palette } from '../utils/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -12,7 +13,14 @@ export interface TextProps extends NativeTextProps {
 
 export const Text = memo(function Text({ variant = 'body', color = 'text', bold, center, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme();
-  return <NativeText style={[styles[variant], { color: colors[color] }, bold && styles.bold, center && styles.center, style]} {...rest} />;
+  const enlarged = browserTextScale > 1 && rest.allowFontScaling !== false && textSize(variant, rest.maxFontSizeMultiplier ?? undefined);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT}
+      style={[styles[variant], enlarged, { color: colors[color] }, bold && styles.bold, center && styles.center, style]}
+      {...rest}
+    />
+  );
 });
 
 const styles = StyleSheet.create({ ...type, bold: { fontWeight: '600' }, center: { textAlign: 'center' } });

@@ -1,6 +1,7 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../contexts/theme';
+import { LARGEST_TEXT, textSize } from '../utils/textSize';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 
@@ -28,6 +29,9 @@ export function TextField({ label, hint, error, style, prefix, onFocus, onBlur, 
           aria-invalid={!!error}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          // iOS brings a field clear of the keyboard only if it does not scroll itself. It grows instead.
+          scrollEnabled={false}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
           onFocus={event => {
@@ -46,7 +50,7 @@ export function TextField({ label, hint, error, style, prefix, onFocus, onBlur, 
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,7 +68,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     minWidth: 0,
     minHeight: size.control - 2,
     paddingHorizontal: space.sm + space.xs,
-    fontSize: type.body.fontSize,
+    fontSize: textSize('body').fontSize,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

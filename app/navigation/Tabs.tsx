@@ -6,6 +6,7 @@ import { AboveTabBar } from '../contexts/layout';
 import { HomeScreen } from '../screens/HomeScreen';
 import { laterScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -27,7 +28,11 @@ export function Tabs(): ReactElement {
 
   return (
     <AboveTabBar value>
-      <Tab.Navigator tabBar={tabBar} screenOptions={({ route }) => ({ title: t(`screens.${route.name}`), header })}>
+      <Tab.Navigator
+        tabBar={tabBar}
+        screenLayout={screenLayout}
+        screenOptions={({ route }) => ({ title: t(`screens.${route.name}`), header })}
+      >
         <Tab.Screen name="Home" component={HomeScreen} options={OWN_HEADER} />
         <Tab.Screen name="Search" component={Search} options={OWN_HEADER} />
         <Tab.Screen name="Sell" component={Sell} />

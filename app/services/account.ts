@@ -2,6 +2,7 @@ import { forgetDraft } from '../stores/listingDraftStore';
 import { api } from './api';
 import { forgetPlace } from './incomingLinks';
 import { currentSession, dropSession, keepSession } from './session';
+import { endSession } from './signOuts';
 
 async function leave(): Promise<void> {
   forgetDraft();
@@ -9,9 +10,10 @@ async function leave(): Promise<void> {
   forgetPlace();
 }
 
-/** The server must hear of it, or the session would live on there; so offline it is refused like any other write. */
+/** Works offline too, since a parent may be handing the device to someone else. */
 export async function signOut(): Promise<void> {
-  await api.delete('/auth/session');
+  const session = currentSession();
+  if (session) await endSession(session.token);
   await leave();
 }
 

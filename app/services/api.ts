@@ -3,22 +3,25 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { t } from 'i18next';
 import { ApiError, type ErrorBody } from '../utils/ApiError';
 import { recheckConnection } from './connection';
+import { noteServerTime } from './serverClock';
 import { serverUrl } from './serverUrl';
 import { currentSession, dropSession } from './session';
 
 export interface CallOptions extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout' | 'headers' | 'onUploadProgress'> {
   idempotencyKey?: string;
+  /** Another token than the present session's. */
+  token?: string;
 }
 
 const http = axios.create({ baseURL: serverUrl, timeout: 20_000, paramsSerializer: { indexes: null } });
 
-async function call<Reply>(method: string, url: string, data: unknown, { idempotencyKey, ...options }: CallOptions = {}): Promise<Reply> {
+async function call<Reply>(method: string, url: string, data: unknown, callOptions: CallOptions = {}): Promise<Reply> {
+  const { idempotencyKey, token = currentSession()?.token, ...options } = callOptions;
   if (method !== 'get' && !onlineManager.isOnline()) {
     recheckConnection();
     throw new ApiError(null, { code: 'offline', message: t('errors.offline') });
   }
 
-  const token = currentSession()?.token;
   const headers = {
     Authorization: token && `Bearer ${token}`,
     'Idempotency-Key': idempotencyKey,
@@ -27,7 +30,9 @@ async function call<Reply>(method: string, url: string, data: unknown, { idempot
     ...options.headers,
   };
   try {
-    return (await http.request<Reply>({ ...options, method, url, data, headers })).data;
+    const reply = await http.request<Reply>({ ...options, method, url, data, headers });
+    noteServerTime(reply.headers.date);
+    return reply.data;
   } catch (error) {
     if (!isAxiosError<{ error?: ErrorBody }>(error) || options.signal?.aborted) throw error;
     const refusal = error.response?.data?.error;

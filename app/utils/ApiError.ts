@@ -30,4 +30,7 @@ export class ApiError extends Error {
 
 export const hasCode = (error: unknown, ...codes: string[]): error is ApiError => error instanceof ApiError && codes.includes(error.code);
 
+export const hasStatus = (error: unknown, ...statuses: number[]): error is ApiError =>
+  error instanceof ApiError && error.status !== null && statuses.includes(error.status);
+
 export const messageOf = (error: unknown): string => (error instanceof ApiError ? error.message : t('errors.unexpected'));
