@@ -1,7 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
+import { DiscardSheet } from './DiscardSheet';
 import { ErrorBanner } from './ErrorBanner';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -16,15 +15,8 @@ interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
 
 /** An open sheet that holds a form. */
 export function FormSheet({ title, onClose, submit, error, note, changed, children }: PropsWithChildren<FormSheetProps>): ReactElement {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const answers: ButtonProps[] = [
-    { label: t('unsaved.keep'), onPress: () => setAsking(false) },
-    { label: t('unsaved.discard'), onPress: onClose, variant: 'dangerText' },
-  ];
-  const footer = asking ? (
-    <Banner tone="warning" message={t('unsaved.message')} actions={answers} />
-  ) : (
+  const footer = (
     <>
       <ErrorBanner error={error} />
       {note}
@@ -41,6 +33,7 @@ export function FormSheet({ title, onClose, submit, error, note, changed, childr
   return (
     <Sheet visible title={title} onClose={close} footer={footer}>
       {children}
+      <DiscardSheet visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </Sheet>
   );
 }

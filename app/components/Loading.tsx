@@ -6,7 +6,7 @@ import { space } from '../utils/theme';
 
 export function Loading(): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} size="large" color={useTheme().colors.primary} style={styles.fill} />;
+  return <ActivityIndicator accessible aria-label={t('loading')} size="large" color={useTheme().colors.primary} style={styles.fill} />;
 }
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1, padding: space.lg } });

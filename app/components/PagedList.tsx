@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset, useLayout } from '../contexts/layout';
 import { useOnline } from '../contexts/online';
 import type { Paged } from '../utils/loadable';
@@ -57,6 +57,8 @@ export function PagedList<Item extends object>({ query, renderItem, empty, bare,
     refreshing: pulled && online,
     onRefresh: refresh,
     keyboardShouldPersistTaps: 'handled' as const,
+    // A browser would take any scroll for a drag, even the one back to the top as a search is typed.
+    keyboardDismissMode: Platform.OS === 'web' ? undefined : ('on-drag' as const),
     ...list,
   };
 

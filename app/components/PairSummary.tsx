@@ -30,9 +30,7 @@ export function PairSummary({
     <Frame style={styles.row} {...(onPress && { onPress })}>
       <Photo id={photoId} style={styles.photo} />
       <View style={styles.words}>
-        <Text bold numberOfLines={2}>
-          {title}
-        </Text>
+        <Text bold>{title}</Text>
         <Text variant="small" color="quiet">
           {detail}
         </Text>

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Has a phone's screen reader say `message` when it appears. A browser does that for the alert role. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    // Queued, or each of a form's errors would cut off the one before.
+    if (message && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

@@ -4,10 +4,16 @@ import { useEffect } from 'react';
 import { api } from '../services/api';
 import type { Permission } from '../services/banners/bannerTypes';
 import { deviceBanners } from '../services/banners/deviceBanners';
+import { currentSession } from '../services/session';
 import { logFor } from '../utils/log';
 
 const PERMISSION_KEY = ['bannerPermission'];
 const log = logFor('banners');
+
+/** The next person to hold the device must not read this account's news. */
+function clearIfSignedOut(): void {
+  if (!currentSession()) deviceBanners.clear().catch(() => log.warn('The banners could not be cleared'));
+}
 
 /** Read again on each return to the app, since it is changed in the system's settings. */
 export function useBannerPermission(): { permission: Permission | undefined; ask: () => Promise<void> } {
@@ -39,6 +45,7 @@ export function useDeviceBanners(open: (item: InboxItem) => void): (item: InboxI
     meta: { persist: false },
   });
   useEffect(() => deviceBanners.onTap(open), [open]);
+  useEffect(() => clearIfSignedOut, []);
 
   return item => {
     if (allowed && !focusManager.isFocused()) deviceBanners.show(item).catch(() => log.warn('A banner could not be shown'));

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 
 interface LeaveGuardProps {
   changed: boolean;
@@ -12,7 +11,6 @@ interface LeaveGuardProps {
 
 /** Asks before a screen with unsaved changes is left. */
 export function LeaveGuard({ changed, saved, onSaved }: LeaveGuardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
 
@@ -23,15 +21,6 @@ export function LeaveGuard({ changed, saved, onSaved }: LeaveGuardProps): ReactE
   }, [saved]);
 
   return (
-    <ConfirmSheet
-      visible={!!leaving}
-      title={t('unsaved.title')}
-      message={t('unsaved.message')}
-      confirmLabel={t('unsaved.discard')}
-      cancelLabel={t('unsaved.keep')}
-      variant="danger"
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onClose={() => setLeaving(undefined)}
-    />
+    <DiscardSheet visible={!!leaving} onDiscard={() => leaving && navigation.dispatch(leaving)} onKeep={() => setLeaving(undefined)} />
   );
 }

@@ -9,6 +9,8 @@ export interface DeviceBanners {
   /** Having none is normal: a browser has none, nor has Android without Firebase. */
   token: () => Promise<string | undefined>;
   show: (item: InboxItem) => Promise<void>;
-  /** Returns how to stop listening. */
+  /** Takes away those still showing. */
+  clear: () => Promise<void>;
+  /** Hears the tap that started the app too. Returns how to stop listening. */
   onTap: (open: (item: InboxItem) => void) => () => void;
 }

@@ -42,11 +42,17 @@ export const deviceBanners: DeviceBanners = {
     });
   },
 
+  clear: Notifications.dismissAllNotificationsAsync,
+
   onTap(open) {
-    const taps = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
-      const item = notification.request.content.data?.item as InboxItem | undefined;
-      if (item) open(item);
-    });
+    const follow = (tap: Notifications.NotificationResponse | null): void => {
+      const item = tap?.notification.request.content.data?.item as InboxItem | undefined;
+      if (!item) return;
+      Notifications.clearLastNotificationResponse();
+      open(item);
+    };
+    follow(Notifications.getLastNotificationResponse());
+    const taps = Notifications.addNotificationResponseReceivedListener(follow);
     return () => taps.remove();
   },
 };
