@@ -1,9 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { Agent, type ClientRequest, type IncomingMessage, request } from 'node:http';
 import path from 'node:path';
 import sharp from 'sharp';
 import { LIMITS } from '@outgrown/rules/limits';
 import { type Member, signUp } from '../../tests/support/accounts';
+import { eventually } from '../../tests/support/eventually';
 import { drawPhoto, photoForm, uploadPhoto } from '../../tests/support/photos';
 import { useTestServer } from '../../tests/support/TestServer';
 
@@ -94,6 +97,49 @@ it('takes 15 MB and no more, and leaves no upload behind', async () => {
     });
   }
   expect(await readdir(path.join(server.settings.dataDir, 'uploads'))).toEqual([]);
+});
+
+describe('an upload that is not read to its end', () => {
+  const part = (field: string) => `--x\r\nContent-Disposition: form-data; name="${field}"; filename="a.jpg"\r\n\r\n`;
+  const begin = (agent?: Agent) =>
+    request(`${server.url}/media`, {
+      method: 'POST',
+      agent,
+      headers: { authorization: `Bearer ${ann.token}`, 'content-type': 'multipart/form-data; boundary=x' },
+    });
+  async function statusOf(sent: ClientRequest) {
+    const [answer] = (await once(sent, 'response')) as [IncomingMessage];
+    return answer.resume().statusCode;
+  }
+
+  it.each([
+    ['in the wrong field', 'picture', 400_000, 400],
+    ['too large, with no length stated', 'file', LIMITS.photoBytes + 400_000, 413],
+  ])('leaves its connection usable: %s', async (_name, field, bytes, status) => {
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    const refused = begin(agent);
+    refused.write(part(field) + 'a'.repeat(bytes));
+    expect(await statusOf(refused.end('\r\n--x--'))).toBe(status);
+    expect(await statusOf(request(`${server.url}/health`, { agent }).end())).toBe(200);
+    agent.destroy();
+  });
+
+  it('ends when its sender leaves before the first byte is read', async () => {
+    const { photos } = server.services;
+    const add = photos.add.bind(photos);
+    const leaving = begin().on('error', () => undefined);
+    const refusal = new Promise(resolve => {
+      jest.spyOn(photos, 'add').mockImplementationOnce(async (...given) => {
+        leaving.destroy();
+        await once(leaving, 'close').catch(() => undefined);
+        await server.call('GET', '/health');
+        return add(...given).catch(error => (resolve(error), Promise.reject(error)));
+      });
+    });
+    leaving.write(part('file'));
+    expect(await refusal).toMatchObject({ status: 400 });
+    await eventually(async () => expect(await readdir(path.join(server.settings.dataDir, 'uploads'))).toEqual([]));
+  });
 });
 
 it('refuses more than 60 megapixels', async () => {

@@ -19,7 +19,8 @@ async function* uploadOf(request: FastifyRequest): AsyncGenerator<Buffer> {
   if (!request.isMultipart()) throw new Refusal(415, 'unsupported_type', 'Send the photo as a multipart form, in the field "file".');
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_BYTES) throw tooLarge();
   try {
-    const part = await request.file();
+    // The parser would wait for ever on a request whose sender has already left.
+    const part = request.raw.destroyed ? undefined : await request.file();
     if (part?.fieldname !== 'file') throw badField('file', 'Choose a photo to upload.');
     for await (const chunk of part.file) {
       if (part.file.truncated) break;
@@ -28,6 +29,9 @@ async function* uploadOf(request: FastifyRequest): AsyncGenerator<Buffer> {
     if (part.file.truncated) throw tooLarge();
   } catch (error) {
     throw error instanceof Refusal ? error : badField('file', "The photo didn't arrive whole. Please try again.");
+  } finally {
+    // Left half read, the body would block the next request on its connection.
+    request.raw.unpipe().resume();
   }
 }
 
