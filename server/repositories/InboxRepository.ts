@@ -1,18 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, not, type SQL, sql } from 'drizzle-orm';
+import type { InboxItem } from '@outgrown/rules/api/inbox';
 import type { NotificationKind } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
 import { prepared, type Slots } from '../database/prepared';
 import { keyset } from '../database/keyset';
 import { users } from '../database/schema/accounts';
 import { notifications, saves } from '../database/schema/alerts';
+import { listings } from '../database/schema/listings';
+import { offers } from '../database/schema/offers';
+import { orders } from '../database/schema/orders';
 import type { PageRequest } from '../utils/paging';
+import { cardColumns } from './cardColumns';
 
-export type StoredItem = typeof notifications.$inferSelect;
+export type TargetType = InboxItem['target_type'];
+
+/** A new item, with the `target_type` of its news if that named one. */
+export type StoredItem = typeof notifications.$inferSelect & Pick<News, 'target_type'>;
+
+export type ShownItem = StoredItem & { target_type: TargetType; cover_id: string | null };
 
 export interface News {
   kind: NotificationKind;
   target_id: string;
+  /** Only for a target that is not the usual one of its kind. */
+  target_type?: TargetType;
   title: string;
   body: string;
 }
@@ -48,11 +60,9 @@ export class InboxRepository {
     return this.add(sql`${users.id} in (${savers}) and ${users.id} <> all(${uuids(except)})`, news, at);
   }
 
-  page(userId: string, page: PageRequest): Promise<StoredItem[]> {
+  page(userId: string, page: PageRequest): Promise<ShownItem[]> {
     const { after, order, limit } = keyset(notifications.created_at, notifications.id, page);
-    return this.database.sql
-      .select()
-      .from(notifications)
+    return this.shown()
       .where(and(eq(notifications.user_id, userId), after))
       .orderBy(...order)
       .limit(limit);
@@ -62,17 +72,32 @@ export class InboxRepository {
     return this.database.sql.$count(notifications, and(eq(notifications.user_id, userId), not(notifications.read)));
   }
 
-  async markRead(userId: string, id: string): Promise<StoredItem | undefined> {
+  async markRead(userId: string, id: string): Promise<ShownItem | undefined> {
     const own = and(eq(notifications.id, id), eq(notifications.user_id, userId));
-    const [row] = await this.database.sql.update(notifications).set({ read: true }).where(own).returning();
+    await this.database.sql.update(notifications).set({ read: true }).where(own);
+    const [row] = await this.shown().where(own);
     return row;
   }
 
-  async markAllRead(userId: string): Promise<void> {
+  /** All of the user's items, or those about `targetIds`. */
+  async markAllRead(userId: string, targetIds?: string[]): Promise<void> {
     await this.database.sql
       .update(notifications)
       .set({ read: true })
-      .where(and(eq(notifications.user_id, userId), not(notifications.read)));
+      .where(and(eq(notifications.user_id, userId), not(notifications.read), targetIds && inArray(notifications.target_id, targetIds)));
+  }
+
+  private shown() {
+    return this.database.sql
+      .select({
+        ...getTableColumns(notifications),
+        target_type: sql<TargetType>`case when ${offers.id} is not null then 'offer' when ${orders.id} is not null then 'order' else 'listing' end`,
+        cover_id: cardColumns.cover_id,
+      })
+      .from(notifications)
+      .leftJoin(offers, eq(offers.id, notifications.target_id))
+      .leftJoin(orders, eq(orders.id, notifications.target_id))
+      .leftJoin(listings, eq(listings.id, sql`coalesce(${offers.listing_id}, ${orders.listing_id}, ${notifications.target_id})`));
   }
 
   /** One statement however many are told. A repeated size match is left out, and so is an account that is deleted. */

@@ -132,6 +132,7 @@ const TABLE: Row[] = [
   ['DELETE /saves/:listing_id', members(204), on(pair)],
   ['GET /notifications', members(200)],
   ['POST /notifications/:id/read', [401, 404, 200, 404, 404], on(inboxItem)],
+  ['POST /notifications/read', members(204), async () => ({ body: { target_ids: [(await inboxItem()).target_id] } })],
   ['POST /notifications/read-all', members(204)],
 
   ['GET /offers', members(200)],

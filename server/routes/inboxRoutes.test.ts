@@ -29,6 +29,27 @@ describe('the inbox', () => {
     expect([(await inboxOf(ann)).unread_count, (await inboxOf(bob)).unread_count]).toEqual([0, 3]);
   });
 
+  it('says what each item opens, shows its pair, and marks read by target', async () => {
+    const [seller, buyer] = [await signUp(server), await signUp(server)];
+    const live = await listen(server, seller);
+    const pair = await listPair(server, seller);
+    await server.services.notifier.tell({ ...notice(seller, 'No offer to open'), target_id: pair.id, target_type: 'listing' });
+    const offer = await makeOffer(server, buyer, pair.id, 2000);
+    const order = await buyPair(server, buyer, pair.id);
+
+    const targets = [
+      { target_type: 'listing', target_id: pair.id },
+      { target_type: 'offer', target_id: offer.id },
+      { target_type: 'order', target_id: order.id },
+    ];
+    for (const target of targets) expect(await live.next('notification')).toMatchObject(target);
+    expect((await seller.call('POST', '/notifications/read', { target_ids: [offer.id, order.id, randomUUID()] })).status).toBe(204);
+    expect((await inboxOf(seller)).items.reverse()).toMatchObject(
+      targets.map(target => ({ ...target, cover_id: pair.photo_ids[0], read: target.target_id !== pair.id }))
+    );
+    expect((await inboxOf(buyer)).items).toMatchObject([{ target_id: order.id, read: false }]);
+  });
+
   it('tells no one of a change that is rolled back', async () => {
     const ann = await signUp(server);
     const live = await listen(server, ann);

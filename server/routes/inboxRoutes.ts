@@ -1,5 +1,5 @@
 import { idParams, pageQuery } from '@outgrown/rules/api/common';
-import { inboxItem, inboxPage } from '@outgrown/rules/api/inbox';
+import { inboxItem, inboxPage, readTargets } from '@outgrown/rules/api/inbox';
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
@@ -17,6 +17,15 @@ export function addInboxRoutes(api: Api, { inbox, sockets }: Services): void {
     '/notifications/:id/read',
     { schema: { summary: 'Marks an item read', params: idParams, response: { 200: inboxItem } } },
     request => inbox.markRead(request.userId, request.params.id)
+  );
+
+  api.post(
+    '/notifications/read',
+    { schema: { summary: 'Marks the items about these targets read', body: readTargets } },
+    async (request, reply) => {
+      await inbox.markAllRead(request.userId, request.body.target_ids);
+      return reply.code(204).send();
+    }
   );
 
   api.post('/notifications/read-all', { schema: { summary: 'Marks every item read' } }, async (request, reply) => {

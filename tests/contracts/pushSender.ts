@@ -18,7 +18,12 @@ export interface PushTrial {
 export function describePushSender(name: string, { sender, newDevice }: PushTrial) {
   async function send(userId: string) {
     const item = { id: randomUUID(), kind: 'offer' as const, target_id: randomUUID(), title: 'New offer', body: '$20 for Blue sneakers' };
-    await sender().send(userId, item.kind, item.target_id, { ...item, read: false, created_at: new Date().toISOString() });
+    await sender().send(userId, item.kind, item.target_id, {
+      ...item,
+      target_type: 'offer',
+      read: false,
+      created_at: new Date().toISOString(),
+    });
     return { kind: item.kind, target_id: item.target_id };
   }
 

@@ -9,6 +9,8 @@ export interface Notice extends News {
   user_id: string;
 }
 
+const USUAL_TARGETS = { size_match: 'listing', price_change: 'listing', offer: 'offer', order: 'order', claim: 'order' } as const;
+
 /** Called inside the transaction of a change: inbox items commit with it, and banners and live events follow the commit. */
 export class Notifier {
   constructor(
@@ -42,7 +44,8 @@ export class Notifier {
 
   private pushAfterCommit(items: StoredItem[]): void {
     for (const item of items) {
-      this.transactions.afterCommit(() => this.push.send(item.user_id, item.kind, item.target_id, inboxItem.encode(item)));
+      const shown = { target_type: USUAL_TARGETS[item.kind], ...item };
+      this.transactions.afterCommit(() => this.push.send(item.user_id, item.kind, item.target_id, inboxItem.encode(shown)));
     }
   }
 }
