@@ -11,6 +11,7 @@ const DIST = path.join(APP, 'dist');
 const STAMP = path.join(DIST, '.sources');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|\..*|.*\.(test\.tsx?|tsbuildinfo))$/;
 
+/** @type {(folder: string) => string[]} */
 const filesIn = folder =>
   fs
     .readdirSync(folder, { withFileTypes: true })
@@ -26,7 +27,9 @@ function hashSources() {
 }
 
 function precompress() {
-  for (const file of fs.readdirSync(DIST, { recursive: true }).filter(name => /\.(js|css|ttf|svg|json|ico)$/.test(name))) {
+  for (const file of fs
+    .readdirSync(DIST, { recursive: true, encoding: 'utf8' })
+    .filter(name => /\.(js|css|ttf|svg|json|ico)$/.test(name))) {
     const target = path.join(DIST, file);
     const content = fs.readFileSync(target);
     fs.writeFileSync(`${target}.gz`, zlib.gzipSync(content, { level: 9 }));

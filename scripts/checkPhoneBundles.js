@@ -25,6 +25,7 @@ execFileSync(
 const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(OUT, 'metadata.json'), 'utf8'));
 for (const platform of PLATFORMS) {
   const bundle = path.join(OUT, fileMetadata[platform].bundle);
+  /** @type {{ sources: string[] }} */
   const { sources } = JSON.parse(fs.readFileSync(`${bundle}.map`, 'utf8'));
   if (!sources.some(source => source.endsWith('/screens/CheckoutScreen.tsx')))
     throw new Error(`The ${platform} bundle lacks the app's screens`);

@@ -7,7 +7,10 @@ const ORANGE = '#FF9800';
 
 const ticks = Array.from({ length: 9 }, (_, index) => `M${100 + index * 39} 358v${index % 2 ? 24 : 36}`).join('');
 
-/** The mark, in a 512 box. The details are cut out of it, so it suits any ground and Android's one-colour icons. */
+/**
+ * The mark, in a 512 box. The details are cut out of it, so it suits any ground and Android's one-colour icons.
+ * @param {string} ruler
+ */
 const mark = ruler => `
   <mask id="details">
     <rect width="512" height="512" fill="#fff"/>
@@ -25,6 +28,7 @@ const mark = ruler => `
     <rect x="66" y="362" width="380" height="58" rx="12" fill="${ruler}"/>
   </g>`;
 
+/** @type {(name: string, pixels: number, look: { scale: number, ground?: string, ruler?: string }) => Promise<void>} */
 async function draw(name, pixels, { scale, ground = '', ruler = ORANGE }) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512" width="${pixels}" height="${pixels}">
     ${ground}<g transform="translate(256 256) scale(${scale}) translate(-256 -264)">${mark(ruler)}</g></svg>`;
@@ -33,6 +37,7 @@ async function draw(name, pixels, { scale, ground = '', ruler = ORANGE }) {
     .toFile(fileURLToPath(new URL(`../app/assets/${name}.png`, import.meta.url)));
 }
 
+/** @param {number} corner */
 const tile = corner => `<rect width="512" height="512" rx="${corner}" fill="${BLUE}"/>`;
 
 await Promise.all([

@@ -2,7 +2,7 @@
 const path = require('node:path');
 
 const ROOT = path.join(__dirname, '..');
-const packing = !['install', 'ci'].includes(process.env.npm_command) || process.env.npm_config_local_prefix !== ROOT;
+const packing = !['install', 'ci'].includes(process.env.npm_command ?? '') || process.env.npm_config_local_prefix !== ROOT;
 
 if (packing) require('./buildPackage');
 else import('husky').then(({ default: installHooks }) => installHooks());

@@ -11,7 +11,9 @@ const SOURCE_FOLDERS = ['components', 'hooks', 'navigation', 'screens', 'utils']
 function quotedWords() {
   const files = SOURCE_FOLDERS.flatMap(name => {
     const folder = path.join(ROOT, 'app', name);
-    return fs.readdirSync(folder, { recursive: true }).flatMap(file => (/\.tsx?$/.test(file) ? path.join(folder, file) : []));
+    return fs
+      .readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .flatMap(file => (/\.tsx?$/.test(file) ? path.join(folder, file) : []));
   });
   return new Set(files.flatMap(file => fs.readFileSync(file, 'utf8').match(/(?<=['"])[\w-]+(?=['"])/g) ?? []));
 }
