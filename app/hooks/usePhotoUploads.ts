@@ -1,5 +1,5 @@
 import type { PhotoPurpose } from '@outgrown/rules/states';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import type { PickedPhoto } from '../services/photos/pickPhotos';
@@ -23,9 +23,6 @@ export function usePhotoUploads({ purpose, max, initialIds }: Options): PhotoUpl
   const [photos, setPhotos] = useState(() => stored(initialIds));
   const [denied, setDenied] = useState<PhotoSource>();
   const [notice, setNotice] = useState<string>();
-
-  // Fetched ahead, since a browser opens its file dialog only straight after the tap.
-  useEffect(() => void loadPicker().catch(() => undefined), []);
 
   const change = (key: string, to: Partial<PhotoDraft>): void =>
     setPhotos(all => all.map(photo => (photo.key === key ? { ...photo, ...to } : photo)));
@@ -55,9 +52,16 @@ export function usePhotoUploads({ purpose, max, initialIds }: Options): PhotoUpl
     }
   }
 
+  const recover = useEffectEvent(async () => {
+    const left = await (await loadPicker()).recoverPhotos(purpose);
+    if (left.length > 0) await take(left);
+  });
+  // This also fetches the picker ahead, since a browser opens its file dialog only straight after the tap.
+  useEffect(() => void recover().catch(() => undefined), []);
+
   async function add(source: PhotoSource): Promise<void> {
     const room = max === 1 ? 1 : max - photos.length;
-    const picked = await (await loadPicker()).pickPhotos(source, room);
+    const picked = await (await loadPicker()).pickPhotos(source, room, purpose);
     setDenied(picked === 'denied' ? source : undefined);
     if (picked === 'denied' || picked.length === 0) return;
     setNotice(picked.length > room ? t('photos.tooMany', { max }) : undefined);

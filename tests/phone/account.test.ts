@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { device, outside } from './support/device';
 import { launch, launchAs } from './support/phone';
 
@@ -42,8 +41,7 @@ test('acceptance 11: a link opens its pair from a cold start, after sign-in if n
   await phone.signUp();
   await phone.sees('Linked loafers');
 
-  if (Platform.OS === 'android') phone.pressBack();
-  else await phone.tap('Back');
+  await phone.goBack();
   await phone.find('tab', 'Home');
 });
 

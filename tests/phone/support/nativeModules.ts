@@ -1,14 +1,12 @@
 // Stand-ins for the native halves only. Each library's JavaScript, and all of the app's, runs as it does on a phone.
 import { createHash, randomFillSync } from 'node:crypto';
-import { device, outside, type Permission } from './device';
+import { askFor, device, outside, SAFE_AREA, SCREEN, type Permission } from './device';
+import { notificationModules } from './notifications';
 
 type Done = (errors: null, result?: unknown) => void;
 
 const mockDevice = device;
-const mockAsk = (permission: Permission) => async () => {
-  const granted = !device.denied.has(permission);
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, expires: 'never' };
-};
+const mockMetrics = { insets: SAFE_AREA, frame: SCREEN };
 const unavailable = (permission: Permission) => {
   if (device.denied.has(permission)) throw new Error(`Missing ${permission} permission`);
 };
@@ -16,10 +14,17 @@ const unavailable = (permission: Permission) => {
 /** An iPhone's photo: large, and HEIC, which the server refuses. */
 const pick = (permission: Permission) => async () => {
   unavailable(permission);
-  return { canceled: false, assets: [{ uri: outside.files.heic, width: 3024, height: 4032, type: 'image' }] };
+  const result = { canceled: false, assets: [{ uri: outside.files.heic, width: 3024, height: 4032, type: 'image' }] };
+  if (!device.endsAppBehindPicker) return result;
+  device.pendingPick = result;
+  return new Promise(() => {});
 };
 
+// Hermes has none of these.
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) Reflect.deleteProperty(Intl, name);
+
 Object.assign(globalThis.expo.modules, {
+  ...notificationModules,
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => device.keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value: string, key: string) => void device.keychain.set(key, value),
@@ -35,8 +40,13 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoSharing: { shareAsync: async (url: string) => void device.shared.push(url) },
   ExponentImagePicker: {
-    requestCameraPermissionsAsync: mockAsk('camera'),
-    requestMediaLibraryPermissionsAsync: mockAsk('library'),
+    requestCameraPermissionsAsync: askFor('camera'),
+    requestMediaLibraryPermissionsAsync: askFor('library'),
+    async getPendingResultAsync() {
+      const { pendingPick } = device;
+      device.pendingPick = null;
+      return pendingPick;
+    },
     launchCameraAsync: pick('camera'),
     launchImageLibraryAsync: pick('library'),
   },
@@ -55,22 +65,12 @@ const mockCrypto = {
 };
 jest.mock('expo-crypto/build/ExpoCrypto', () => ({ __esModule: true, default: mockCrypto }));
 
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false, getExpoGoProjectConfig: () => null }));
+
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'outgrown' } },
-}));
-
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: mockAsk('notifications'),
-  requestPermissionsAsync: mockAsk('notifications'),
-  getDevicePushTokenAsync: async () => Promise.reject(new Error('No push service on this phone')),
-  setNotificationChannelAsync: async () => null,
-  setNotificationHandler: jest.fn(),
-  scheduleNotificationAsync: async () => 'scheduled',
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
 }));
 
 jest.mock('@react-native-async-storage/async-storage/lib/commonjs/RCTAsyncStorage', () => {
@@ -130,7 +130,10 @@ jest.mock('react-native/Libraries/Share/NativeShareModule', () => ({
 }));
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({ __esModule: true, default: require('./networking').networking }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: mockMetrics,
+}));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

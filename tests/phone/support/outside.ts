@@ -1,7 +1,7 @@
 // The world around the phone: the real server, its other users, the phone's files and the browser that shows the sign-in page.
 import { spawnServer } from '../../support/spawnServer';
 import { addAddress, newLogin, signUp } from '../../support/accounts';
-import { listPair } from '../../support/deals';
+import { listPair, makeOffer } from '../../support/deals';
 import { eventually } from '../../support/eventually';
 import { drawPhoto } from '../../support/photos';
 
@@ -43,7 +43,7 @@ async function fillSignInPage(url: string) {
 
 export async function startOutside() {
   const server = await spawnServer();
-  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, eventually, stop: () => server.stop() };
+  return { server, files, send, fillSignInPage, signUp, addAddress, listPair, makeOffer, eventually, stop: () => server.stop() };
 }
 
 export type Outside = Awaited<ReturnType<typeof startOutside>>;

@@ -1,4 +1,4 @@
-import { device, wipeDevice } from './device';
+import { device, SCREEN, wipeDevice } from './device';
 
 type Library = typeof import('@testing-library/react-native');
 type Name = string | RegExp;
@@ -48,6 +48,7 @@ export function launch(url: string | null = null) {
       throw new Error(`${error.message.split('\n\n[')[0].slice(0, 400)}\nOn screen: ${words.join(' | ')}`);
     });
   const { press, changeText } = library.fireEvent;
+  const { AccessibilityInfo, AppState, DeviceEventEmitter, KeyboardAvoidingView, Platform } = require('react-native');
 
   const phone = {
     screen,
@@ -61,11 +62,30 @@ export function launch(url: string | null = null) {
     setConnected(connected: boolean) {
       device.connected = connected;
       const state = { type: connected ? 'wifi' : 'none', isConnected: connected };
-      require('react-native').DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+      DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
     },
     openLink: (link: string) => library.act(() => device.listeners.url.forEach(listener => listener({ url: link }))),
-    /** Android's Back button. */
-    pressBack: () => library.act(() => void device.listeners.back.some(handler => handler())),
+    modals: () => screen.UNSAFE_root.findAll(({ type }: { type: unknown }) => type === 'Modal'),
+    /** Android's Back button, which goes to the modal in front if there is one. On iOS, the Close or Back button. */
+    async goBack() {
+      if (Platform.OS === 'ios') return phone.tap(phone.modals().length > 0 ? 'Close' : 'Back');
+      const modal = phone.modals().at(-1);
+      library.act(() => void (modal ? modal.props.onRequestClose() : device.listeners.back.some(handler => handler())));
+    },
+    /** Nothing is laid out here, so this also tells each keyboard-avoiding view that it fills the screen. */
+    async showKeyboard(height: number) {
+      const layout = { persist() {}, nativeEvent: { layout: SCREEN } };
+      for (const view of screen.UNSAFE_getAllByType(KeyboardAvoidingView)) await view.children[0].props.onLayout(layout);
+      const endCoordinates = { screenX: 0, screenY: SCREEN.height - height, width: SCREEN.width, height };
+      DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates });
+    },
+    setInFront(inFront: boolean) {
+      for (const [event, listener] of AppState.addEventListener.mock.calls)
+        if (event === 'change') listener(inFront ? 'active' : 'background');
+    },
+    tapBanner: () => DeviceEventEmitter.emit('onDidReceiveNotificationResponse', (device.tappedBanner = device.banners.pop()!)),
+    /** What a screen reader has been asked to say. */
+    spoken: (): string[] => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]: string[]) => words),
     async signUp() {
       await phone.tap(/18 or older/, 'checkbox');
       await phone.tap('Sign in or create account');
