@@ -32,6 +32,12 @@ export class ListingRepository {
     return row;
   }
 
+  /** False, without waiting, if another transaction holds the row. */
+  async lockIfFree(id: string): Promise<boolean> {
+    const row = this.database.sql.select({ id: listings.id }).from(listings).where(eq(listings.id, id));
+    return (await row.for('no key update', { skipLocked: true })).length > 0;
+  }
+
   async change(id: string, values: Partial<ListingValues>): Promise<void> {
     await changeListing(this.database, { ...values, id });
     this.onChange();

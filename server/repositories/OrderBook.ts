@@ -1,4 +1,4 @@
-import { and, eq, lte, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { daysAfter, FINAL_STATUSES, ORDER_DAYS } from '@outgrown/rules/orders';
 import type { Carrier } from '@outgrown/rules/tracking';
 import type { Database } from '../database/Database';
@@ -58,11 +58,12 @@ export class OrderBook {
   }
 
   /** Orders whose reminder or deadline has come, the longest overdue first. */
-  due(now: Date, { userId, except = [], limit }: { userId?: string; except?: string[]; limit: number }): Promise<StoredOrder[]> {
+  due(now: Date, { userId, after, limit }: { userId?: string; after?: StoredOrder; limit: number }): Promise<StoredOrder[]> {
+    const later = after && sql`(${orders.due_at}, ${orders.id}) > (${after.due_at!.toISOString()}::timestamptz, ${after.id}::uuid)`;
     return this.database.sql
       .select()
       .from(orders)
-      .where(and(lte(orders.due_at, now), userId ? involves(userId) : undefined, notInArray(orders.id, except)))
+      .where(and(lte(orders.due_at, now), userId ? involves(userId) : undefined, later))
       .orderBy(orders.due_at, orders.id)
       .limit(limit);
   }

@@ -34,7 +34,7 @@ export function wireOrders({ database, clock, settings, background }: Core, earl
   const steps = new OrderSteps(book, pairs, escrow, notifier);
   const deadlines = new OrderDeadlines(database, book, claims, steps, clock);
 
-  background.add('order deadlines', () => deadlines.applyDue());
+  background.add('order deadlines', () => deadlines.pass());
 
   return {
     orderDesk: new OrderDesk(book, orderReader, deadlines, steps, claims, new ReviewRepository(database), photos),

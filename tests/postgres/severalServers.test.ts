@@ -8,6 +8,7 @@ import { bodyOf, type Reachable } from '../support/callApi';
 import { type ServeProcess, useScratch } from '../support/command';
 import { buyPair, listPair, makeOffer, purchaseOf } from '../support/deals';
 import { eventually } from '../support/eventually';
+import { sale } from '../support/orders';
 import { PostgresCluster } from '../support/PostgresCluster';
 import { listen } from '../support/sockets';
 import { createPostgresDatabase, TEST_POSTGRES_URL } from '../support/testDatabase';
@@ -43,6 +44,21 @@ describe('three background passes at once', () => {
     );
     expect([refunds.length, new Set(refunds).size]).toEqual([8, 8]);
     expect(await server.services.audit.run()).toEqual([]);
+  });
+
+  test('pass over an order that a stuck transaction holds, and come back to it', async () => {
+    const [held, free] = [await sale(server), await sale(server)];
+    const statusOf = async ({ id }: { id: string }) =>
+      (await server.database.sql.execute(sql`select status from orders where id = ${id}`)).rows[0]!.status;
+    const stuck = await server.database.postgresPool!.connect();
+    await stuck.query('begin');
+    await stuck.query('select from listings where id = $1 for update', [held.listing_id]);
+    server.clock.advance({ days: 5 });
+    await server.runBackground().finally(() => stuck.query('rollback').finally(() => stuck.release()));
+    expect([await statusOf(held), await statusOf(free)]).toEqual(['paid', 'refunded']);
+
+    await server.runBackground();
+    expect(await statusOf(held)).toBe('refunded');
   });
 });
 

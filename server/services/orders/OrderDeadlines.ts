@@ -35,14 +35,34 @@ export class OrderDeadlines {
     await this.transactions.run(async () => this.apply(await this.steps.lock(seen), this.clock.now()));
   }
 
-  /** Everyone's orders, or one user's. An order that fails does not hold up those behind it. */
-  async applyDue(userId?: string): Promise<void> {
+  /** Brings one user's orders up to date, before they are read. */
+  applyDue(userId: string): Promise<void> {
+    return this.forEachDue(userId, order => this.catchUp(order));
+  }
+
+  /** Everyone's orders. One that another transaction holds is passed over, since that applies the deadline or the next pass does. */
+  pass(): Promise<void> {
+    return this.forEachDue(undefined, seen =>
+      this.transactions.run(async () => {
+        const order = await this.steps.lockIfFree(seen);
+        if (order) await this.apply(order, this.clock.now());
+      })
+    );
+  }
+
+  /** An order that fails does not hold up those behind it. */
+  private async forEachDue(userId: string | undefined, handle: (order: StoredOrder) => Promise<void>): Promise<void> {
     const now = this.clock.now();
     const failures = new Map<string, unknown>();
+    let after: StoredOrder | undefined;
     await drain(
-      limit => this.book.due(now, { userId, except: [...failures.keys()], limit }),
+      async limit => {
+        const batch = await this.book.due(now, { userId, after, limit });
+        after = batch.at(-1);
+        return batch;
+      },
       async order => {
-        await this.catchUp(order).catch((error: unknown) => failures.set(order.id, error));
+        await handle(order).catch((error: unknown) => failures.set(order.id, error));
         // The embedded database never yields to the event loop by itself.
         await nextTurn();
       }

@@ -39,6 +39,11 @@ export class OrderSteps {
     return this.book.lock(id);
   }
 
+  /** Undefined, without waiting, if another transaction holds the order. */
+  async lockIfFree({ id, listing_id }: StoredOrder): Promise<StoredOrder | undefined> {
+    return (await this.pairs.lockIfFree(listing_id)) ? this.book.lock(id) : undefined;
+  }
+
   /** `order` must be locked. */
   async take(order: StoredOrder, step: OrderStep, at: Date, details: OrderChange = {}): Promise<StoredOrder> {
     const { by, to: status } = ORDER_STEPS[step];

@@ -1,17 +1,10 @@
 import { dollars } from '@outgrown/rules/money';
 import { ORDER_DAYS, type OrderStep, totalOf } from '@outgrown/rules/orders';
-import type { NotificationKind, Side } from '@outgrown/rules/states';
+import type { Side } from '@outgrown/rules/states';
 import type { StoredOrder } from '../../repositories/OrderBook';
+import type { Notice } from '../inbox/Notifier';
 
 export type OrderEvent = OrderStep | 'remind_to_ship' | 'remind_to_confirm' | 'rate';
-
-interface Notice {
-  user_id: string;
-  kind: NotificationKind;
-  target_id: string;
-  title: string;
-  body: string;
-}
 
 type Words = Partial<Record<Side, [title: string, body: string]>>;
 
