@@ -1,8 +1,8 @@
-import { lengthProblem, type Problem } from './text';
+import { lengthProblem, type Problem, tidy } from './text';
 
 export const PASSWORD_CHARACTERS = { least: 10, most: 256 } as const;
 
-export const plainEmail = (typed: string): string => typed.trim().toLowerCase();
+export const plainEmail = (typed: string): string => tidy(typed).toLowerCase();
 
 /** Keyboards differ in how they compose an accent. Spaces are part of a password and stay. */
 export const plainPassword = (typed: string): string => typed.normalize('NFKC');

@@ -1,3 +1,5 @@
+import { tidy } from './text';
+
 export type TypedAmount = { cents: number; problem?: undefined } | { cents?: undefined; problem: string };
 
 /** Cents as they go in a field: "12" or "12.50". */
@@ -11,10 +13,7 @@ export function dollars(cents: number, exact = false): string {
 
 /** Reads dollars as people type them. A comma before one or two digits is the decimal key of another keyboard. */
 export function readAmount(typed: string): TypedAmount {
-  const text = typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/^\$\s*|\s*\$$/g, '');
+  const text = tidy(typed.normalize('NFKC')).replace(/^\$\s*|\s*\$$/g, '');
   if (text === '') return { problem: 'Enter an amount' };
   if (/^[-−–]/.test(text)) return { problem: "An amount can't be negative" };
   if (/^\d+,\d{3}(\D|$)/.test(text)) return { problem: 'Leave out the comma, or use a point for cents, like 12.50' };

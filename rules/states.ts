@@ -11,7 +11,6 @@ export type ListingStatus = (typeof LISTING_STATUSES)[number];
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export type ClaimReason = (typeof CLAIM_REASONS)[number];
-export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
 export type Side = (typeof SIDES)[number];

@@ -1,8 +1,12 @@
 /** What is wrong with an input, in words for a parent; undefined if nothing is. */
 export type Problem = string | undefined;
 
-/** One line as it is stored: composed accents, single spaces, none at either end. */
-export const tidy = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+/** What a copy from a page or a contact card brings unseen. The two joiners stay, since emoji and some scripts need them. */
+// eslint-disable-next-line no-control-regex -- control characters are what it finds.
+const UNSEEN = /[\x01-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** One line as it is stored: nothing unseen, composed accents, single spaces, none at either end. */
+export const tidy = (text: string): string => text.replace(UNSEEN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 
 /** Lower-case words with no accents or apostrophes, and "&" spelt out, so that the ways of typing a phrase compare equal. */
 export function plainWords(text: string): string[] {

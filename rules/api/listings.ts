@@ -84,5 +84,4 @@ export type ListingChange = z.input<typeof listingChange>;
 export type PairCard = z.input<typeof pairCard>;
 export type DescribedPair = z.input<typeof describedPair>;
 export type Listing = z.input<typeof listing>;
-export type Standing = z.input<typeof standing>;
 export type SavedIds = z.input<typeof savedIds>;
