@@ -125,6 +125,18 @@ export class Story {
     expect(status).toBe(this.model.pay(pair, buyer, step.fate, step.stale));
   }
 
+  /** Answers an offer while a payment for its pair has no result, which chance alone seldom brings about. */
+  async meddle({ action, agreed, ...aim }: StepOf<'meddle'>) {
+    await this.list({ who: aim.who, price: 4000, shipping: 600, thresholds: false });
+    const onNewPair = { who: aim.who, wild: true, target: this.model.pairs.length - 1 };
+    const [buyer, rival] = [aim.who + 1, aim.who + 2];
+    await this.offer({ do: 'offer', ...onNewPair, who: buyer, share: 0.6 });
+    const onNewOffer = { do: 'answer', who: 0, wild: true, target: this.model.offers.length - 1, share: 0.8 } as const;
+    if (agreed) await this.answer({ ...onNewOffer, action: 'accept' });
+    await this.pay({ do: 'pay', ...onNewPair, who: agreed ? buyer : rival, fate: 'never arrives', stale: false, rival: false });
+    await this.answer({ ...onNewOffer, action: agreed ? 'withdraw' : action });
+  }
+
   async moveOrder(step: StepOf<'moveOrder'>, chosen?: OrderMove) {
     this.model.expireOrders();
     const order = pick(this.model.orders, step, ({ status }) => movesFrom(status).length > 0);

@@ -27,6 +27,7 @@ const step = fc.oneof(
   kind('offer', 14, { ...aimed, share }),
   kind('answer', 10, { ...aimed, share, action: fc.constantFrom('accept', 'accept', 'counter', 'counter', 'decline', 'withdraw') }),
   kind('pay', 9, { ...aimed, fate, rival: fc.boolean(), stale: fc.nat(7).map(roll => roll === 7) }),
+  kind('meddle', 3, { ...aimed, action: fc.constantFrom('accept', 'counter', 'decline', 'withdraw'), agreed: fc.boolean() }),
   kind('moveOrder', 9, aimed),
   kind('addPayoutAccount', 1, { who: index }),
   kind('wait', 2, { span }),
