@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../database/Database';
 import { knownSchemaVersion, migrationStatements, refuseNewerSchema } from '../database/schemaVersion';
 
@@ -12,6 +12,12 @@ export type Sequences = Record<string, string>;
 const BATCH_ROWS = 1000;
 /** Holds live events for the seconds that they take to reach other servers. */
 const IN_TRANSIT = 'socket_io_attachments';
+
+const columnList = (columns: string[]): SQL =>
+  sql.join(
+    columns.map(column => sql.identifier(column)),
+    sql`, `
+  );
 
 /** Reads the tables from the catalogue, so that a new one cannot be left out of a backup. Call it inside one transaction. */
 export class BackupRepository {
@@ -32,10 +38,7 @@ export class BackupRepository {
 
   /** Each row is JSON text that the database wrote, so no number or time passes through JavaScript. */
   async *rowsOf({ name, columns }: StoredTable): AsyncGenerator<string[]> {
-    const list = sql.join(
-      columns.map(column => sql.identifier(column)),
-      sql`, `
-    );
+    const list = columnList(columns);
     await this.database.sql.execute(
       sql`declare backup no scroll cursor for select row_to_json(stored_row)::text as json from (select ${list} from ${sql.identifier(name)}) stored_row`
     );
@@ -87,10 +90,7 @@ export class BackupRepository {
   /** Gives the number of rows in `json`, an array. */
   async insert({ name, columns }: StoredTable, json: string): Promise<number> {
     const table = sql.identifier(name);
-    const list = sql.join(
-      columns.map(column => sql.identifier(column)),
-      sql`, `
-    );
+    const list = columnList(columns);
     const { rows } = await this.database.sql.execute(sql`
       insert into ${table} (${list}) overriding system value
       select ${list} from json_populate_recordset(null::public.${table}, ${json}::text::json) returning 1`);

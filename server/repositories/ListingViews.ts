@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Person } from '@outgrown/rules/api/common';
 import type { ListingStatus } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
@@ -17,7 +17,7 @@ import { personColumns } from './personColumns';
 export interface ListingView {
   listing: StoredListing;
   seller: Person;
-  saved: boolean;
+  saved_at: Date | null;
   offer: Pick<StoredOffer, 'id' | 'status' | 'from_role' | 'amount_cents' | 'expires_at'> | null;
   order_id: string | null;
   pending_offers: number;
@@ -70,6 +70,16 @@ export class ListingViews {
     return toPage(views, page, ({ listing }) => ({ at: listing.created_at, id: listing.id }));
   }
 
+  /** The latest save first. A removed pair has nothing left to show. */
+  async savedBy(userId: string, page: PageRequest, now: Date): Promise<Page<ListingView>> {
+    const { after, order, limit } = keyset(saves.created_at, saves.listing_id, page);
+    const views = await this.select(userId, now)
+      .where(and(eq(saves.user_id, userId), ne(listings.status, 'removed'), after))
+      .orderBy(...order)
+      .limit(limit);
+    return toPage(views, page, ({ listing, saved_at }) => ({ at: saved_at!, id: listing.id }));
+  }
+
   private select(viewerId: string, now: Date) {
     const { id, status, from_role, amount_cents, expires_at } = offers;
     const selling = eq(listings.seller_id, viewerId);
@@ -79,7 +89,7 @@ export class ListingViews {
       .select({
         listing: listings,
         seller: personColumns(users),
-        saved: sql<boolean>`${saves.user_id} is not null`,
+        saved_at: saves.created_at,
         offer: { id, status, from_role, amount_cents, expires_at },
         order_id: orders.id,
         pending_offers: sql<number>`case when ${selling} then (select count(*) ${openOffers} and o.status = 'pending') else 0 end`,

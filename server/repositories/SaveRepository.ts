@@ -2,16 +2,11 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { pairCard } from '@outgrown/rules/api/listings';
 import type { Database } from '../database/Database';
-import { keyset } from '../database/keyset';
 import { saves } from '../database/schema/alerts';
 import { listings } from '../database/schema/listings';
-import type { PageRequest } from '../utils/paging';
 import { cardColumns } from './cardColumns';
 
-export type Card = z.output<typeof pairCard>;
-
-/** A removed pair has nothing left to show. */
-const shownTo = (userId: string) => and(eq(saves.user_id, userId), ne(listings.status, 'removed'));
+type Card = z.output<typeof pairCard>;
 
 export class SaveRepository {
   constructor(private readonly database: Database) {}
@@ -21,24 +16,12 @@ export class SaveRepository {
     return row;
   }
 
-  /** Newest save first. */
-  page(userId: string, page: PageRequest): Promise<(Card & { saved_at: Date })[]> {
-    const { after, order, limit } = keyset(saves.created_at, saves.listing_id, page);
-    return this.database.sql
-      .select({ ...cardColumns, saved_at: saves.created_at })
-      .from(saves)
-      .innerJoin(listings, eq(listings.id, saves.listing_id))
-      .where(and(shownTo(userId), after))
-      .orderBy(...order)
-      .limit(limit);
-  }
-
   async idsOf(userId: string): Promise<string[]> {
     const rows = await this.database.sql
       .select({ id: saves.listing_id })
       .from(saves)
       .innerJoin(listings, eq(listings.id, saves.listing_id))
-      .where(shownTo(userId));
+      .where(and(eq(saves.user_id, userId), ne(listings.status, 'removed')));
     return rows.map(row => row.id);
   }
 

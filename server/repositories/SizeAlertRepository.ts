@@ -37,7 +37,7 @@ export class SizeAlertRepository {
           eq(sizeAlerts.size_value, pair.size_value),
           inArray(sizeAlerts.width, ['any', pair.width]),
           or(isNull(sizeAlerts.brand_key), eq(sizeAlerts.brand_key, pair.brand_key)),
-          lte(sizeAlerts.created_at, pair.created_at),
+          lte(sizeAlerts.created_at, pair.updated_at),
           ne(sizeAlerts.user_id, pair.seller_id),
           afterUser ? gt(sizeAlerts.user_id, afterUser) : undefined
         )

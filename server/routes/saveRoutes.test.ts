@@ -15,7 +15,7 @@ it('acceptance 12: Saved pairs shows a saved listing, and Orders an order', asyn
   const [pair, bought] = [await listPair(server, seller), await listPair(server, seller)];
   expect([await save(ann, pair.id), await save(ann, pair.id)]).toEqual([204, 204]);
   const order = await buyPair(server, ann, bought.id);
-  expect((await ann.call('GET', '/saves')).body.items).toMatchObject([{ id: pair.id, title: pair.title, cover_id: pair.photo_ids[0] }]);
+  expect((await ann.call('GET', '/saves')).body.items).toEqual([(await ann.call('GET', `/listings/${pair.id}`)).body]);
   expect((await ann.call('GET', '/orders?role=buying')).body.items).toMatchObject([{ id: order.id }]);
 });
 

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { id, pageOf, pageQuery } from '@outgrown/rules/api/common';
-import { pairCard, savedIds } from '@outgrown/rules/api/listings';
+import { listing, savedIds } from '@outgrown/rules/api/listings';
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
 const params = z.object({ listing_id: id });
 
-export function addSaveRoutes(api: Api, { savedPairs }: Services): void {
+export function addSaveRoutes(api: Api, { savedPairs, listingReader }: Services): void {
   api.get(
     '/saves',
-    { schema: { summary: 'The pairs that you saved, latest first', querystring: pageQuery, response: { 200: pageOf(pairCard) } } },
-    request => savedPairs.page(request.userId, request.query)
+    { schema: { summary: 'The pairs that you saved, latest first', querystring: pageQuery, response: { 200: pageOf(listing) } } },
+    request => listingReader.listSaved(request.userId, request.query)
   );
 
   api.get('/saves/ids', { schema: { summary: 'The ids of all that you saved', response: { 200: savedIds } } }, async request => ({

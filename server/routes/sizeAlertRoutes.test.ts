@@ -102,3 +102,12 @@ describe('matching', () => {
     expect(await run(sql`select id from listings where alerts_pending`)).toEqual([]);
   });
 });
+
+it('tells of a corrected size, also those who set their alert while the size was wrong', async () => {
+  const [seller, ann] = [await signUp(server), await signUp(server)];
+  const { id } = await listPair(server, seller, { size_system: 'toddler', size_value: 4 });
+  await setAlert(ann, BIG_4);
+  bodyOf(await seller.call('PATCH', `/listings/${id}`, BIG_4), 200);
+  await server.runBackground();
+  expect(await matchesOf(ann, id)).toMatchObject([{ kind: 'size_match', title: 'New in big kid 4' }]);
+});

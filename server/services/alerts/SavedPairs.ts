@@ -1,9 +1,9 @@
 import type { Transactions } from '../../database/Database';
-import type { Card, SaveRepository } from '../../repositories/SaveRepository';
+import type { SaveRepository } from '../../repositories/SaveRepository';
 import type { Clock } from '../../utils/Clock';
-import { type Page, type PageRequest, toPage } from '../../utils/paging';
-import { notAllowed, notFound, Refusal } from '../../utils/Refusal';
+import { notAllowed, notFound } from '../../utils/Refusal';
 import type { Accounts } from '../accounts/Accounts';
+import { noLongerAvailable } from '../listings/listingRefusals';
 
 export class SavedPairs {
   constructor(
@@ -13,10 +13,6 @@ export class SavedPairs {
     private readonly clock: Clock
   ) {}
 
-  async page(userId: string, page: PageRequest): Promise<Page<Card>> {
-    return toPage(await this.store.page(userId, page), page, pair => ({ at: pair.saved_at, id: pair.id }));
-  }
-
   ids(userId: string): Promise<string[]> {
     return this.store.idsOf(userId);
   }
@@ -24,7 +20,7 @@ export class SavedPairs {
   async save(userId: string, listingId: string): Promise<void> {
     const pair = await this.store.card(listingId);
     if (!pair) throw notFound('pair');
-    if (pair.status === 'removed') throw new Refusal(410, 'removed', 'No longer available');
+    if (pair.status === 'removed') throw noLongerAvailable();
     if (pair.seller_id === userId) throw notAllowed("You can't save your own pair. You'll find it under My listings.", 'own_listing');
     await this.transactions.run(async () => {
       await this.accounts.hold(userId);

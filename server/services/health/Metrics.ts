@@ -1,9 +1,8 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { HealthRepository } from '../../repositories/HealthRepository';
 import type { Clock } from '../../utils/Clock';
-
-const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
+import { digest } from '../../utils/secrets';
 
 /** Prometheus metrics. With no token set, nothing is measured and no one is admitted. */
 export class Metrics {
@@ -32,7 +31,7 @@ export class Metrics {
   }
 
   admits(token: string | undefined): boolean {
-    return this.token !== undefined && token !== undefined && timingSafeEqual(digest(token), digest(this.token));
+    return this.token !== undefined && token !== undefined && timingSafeEqual(Buffer.from(digest(token)), Buffer.from(digest(this.token)));
   }
 
   recordRequest(method: string, route: string, status: number, seconds: number): void {

@@ -11,7 +11,7 @@ import { noLongerAvailable } from './listingRefusals';
 
 export type ListingReply = z.output<typeof listingReply>;
 
-function toReply({ listing, seller, saved, offer, order_id, pending_offers }: ListingView, viewerId: string): ListingReply {
+function toReply({ listing, seller, saved_at, offer, order_id, pending_offers }: ListingView, viewerId: string): ListingReply {
   const { status, created_at, updated_at, auto_accept_cents, auto_decline_below_cents } = listing;
   return {
     ...describePair(listing),
@@ -20,7 +20,7 @@ function toReply({ listing, seller, saved, offer, order_id, pending_offers }: Li
     created_at,
     updated_at,
     seller,
-    saved,
+    saved: saved_at !== null,
     standing: { offer, order_id, pending_offers, held_for_you: listing.reserved_by === viewerId },
   };
 }
@@ -48,6 +48,10 @@ export class ListingReader {
   async listOwn(sellerId: string, { status, ...page }: PageRequest & { status?: ListingStatus | undefined }): Promise<Page<ListingReply>> {
     await this.deadlines.applyDue(sellerId);
     return mapPage(await this.views.ofSeller(sellerId, status, page, this.clock.now()), view => toReply(view, sellerId));
+  }
+
+  async listSaved(viewerId: string, page: PageRequest): Promise<Page<ListingReply>> {
+    return mapPage(await this.views.savedBy(viewerId, page, this.clock.now()), view => toReply(view, viewerId));
   }
 
   private async current(id: string, viewerId: string): Promise<ListingReply> {
