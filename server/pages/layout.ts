@@ -7,7 +7,7 @@ const STYLE = new Html(`
 @media (prefers-color-scheme: dark) { :root { --page: #121212; --card: #1E1E1E; --text: #FFFFFF; --quiet: #B0B0B0; --header: #1E1E1E;
   --primary: #90CAF9; --on-primary: #0B2239; --error: #F28B9B; --error-wash: #3D1D23; } }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.375 system-ui, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.375 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; min-height: 56px; padding: 0 16px; background: var(--header); color: #FFFFFF; font-size: 1.25rem; font-weight: 700; }
 main { max-width: 452px; margin: 0 auto; padding: 24px 16px; }
 h1 { margin: 0 0 4px; font-size: 1.5rem; line-height: 1.25; }
@@ -22,6 +22,7 @@ input[aria-invalid] { border: 2px solid var(--error); outline-color: var(--error
 .problem { color: var(--error); }
 .banner { margin: 0 0 16px; padding: 12px 16px; border-radius: 8px; background: var(--error-wash); color: var(--error); }
 button { border: 0; background: var(--primary); color: var(--on-primary); font-weight: 600; cursor: pointer; }
+button.plain { width: auto; min-height: 44px; margin-bottom: -12px; padding: 0; background: none; color: var(--primary); font-size: 0.875rem; }
 a { display: flex; align-items: center; justify-content: center; min-height: 44px; margin-top: 8px; color: var(--primary); font-weight: 600; text-align: center; text-decoration: none; }
 a.button { margin-top: 16px; font-weight: 600; border: 1px solid var(--primary); }
 a:active, button:active { opacity: 0.7; }

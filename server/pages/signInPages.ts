@@ -2,6 +2,7 @@ import { PASSWORD_CHARACTERS } from '@outgrown/rules/credentials';
 import type { Refusal } from '../utils/Refusal';
 import { type Html, markup } from './html';
 import { page } from './layout';
+import { showPassword } from './showPassword';
 
 /** A form as it is drawn: fresh, or again with what was typed and why it was refused. A password is never sent back. */
 export interface FormState {
@@ -18,7 +19,7 @@ function field(name: string, label: string, attributes: Html, { refusal }: FormS
     : hint && markup`<p class="hint" id="${name}-note">${hint}</p>`;
   return markup`<div><label for="${name}">${label}</label>
 <input id="${name}" name="${name}" ${attributes} required${note && markup` aria-describedby="${name}-note"`}${problem && markup` aria-invalid="true" autofocus`}>
-${note}</div>`;
+${note}${name === 'password' && showPassword}</div>`;
 }
 
 const emailField = (state: FormState): Html =>
@@ -33,7 +34,7 @@ const newPasswordField = (label: string, state: FormState): Html =>
   field(
     'password',
     label,
-    markup`type="password" autocomplete="new-password" minlength="${PASSWORD_CHARACTERS.least}"`,
+    markup`type="password" autocomplete="new-password" autocapitalize="none" spellcheck="false" minlength="${PASSWORD_CHARACTERS.least}"`,
     state,
     `At least ${PASSWORD_CHARACTERS.least} characters. A few words work well.`
   );
@@ -55,10 +56,15 @@ const wayBack = (state: FormState): Html =>
   state.carried.client_id ? link('/auth/authorize', state, 'Back to sign in') : markup`<a href="/">Open Outgrown</a>`;
 
 export function signInPage(state: FormState): string {
-  const password = field('password', 'Password', markup`type="password" autocomplete="current-password"`, state);
+  const password = field(
+    'password',
+    'Password',
+    markup`type="password" autocomplete="current-password" autocapitalize="none" spellcheck="false"`,
+    state
+  );
   return page(
     'Sign in',
-    'Welcome back. New to Outgrown? Create an account below.',
+    'New to Outgrown? Create an account below.',
     markup`${form('/auth/authorize', state, [emailField(state), password], 'Sign in')}
 ${link('/auth/register', state, 'Create an account', 'button')}
 ${link('/auth/forgot', state, 'Forgot your password?')}`
@@ -70,7 +76,7 @@ export const registerPage = (state: FormState): string =>
     'Create your account',
     'Other parents never see your email.',
     markup`${form('/auth/register', state, [emailField(state), newPasswordField('Password', state)], 'Create account')}
-${link('/auth/authorize', state, 'Sign in', 'button')}`
+${link('/auth/authorize', state, 'I already have an account')}`
   );
 
 export const forgotPage = (state: FormState): string =>
