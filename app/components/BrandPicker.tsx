@@ -66,13 +66,15 @@ function BrandChoices({ value, onChange, optional }: BrandPickerProps): ReactEle
     );
 
   const listed = listedBrand(typed);
+  const found = [...new Set([...(listed ? [listed] : []), ...suggestBrands(typed)])];
+  const sure = listed ?? (found.length === 1 ? found[0] : undefined);
   return (
     <>
-      <TextField label={t('brandPicker.find')} {...input} />
+      <TextField label={t('brandPicker.find')} onSubmitEditing={() => sure && onChange(sure)} {...input} />
       <View>
         {blank && optional && <OptionRow role="radio" label={t('brandPicker.any')} selected={!value} onPress={() => onChange('')} />}
         {blank && <OptionRow icon="edit" label={t('brandPicker.other')} hint={t('brandPicker.otherHint')} onPress={() => setOther(true)} />}
-        {[...new Set([...(listed ? [listed] : []), ...suggestBrands(typed)])].map(brand => (
+        {found.map(brand => (
           <OptionRow key={brand} role="radio" label={brand} selected={brand === value} onPress={() => onChange(brand)} />
         ))}
         {!blank && !listed && <OptionRow icon="edit" label={t('brandPicker.otherTyped', { brand: typed.trim() })} onPress={takeTyped} />}

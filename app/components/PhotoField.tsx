@@ -4,8 +4,8 @@ import { Linking, StyleSheet, View } from 'react-native';
 import type { PhotoUploads } from '../utils/photoDraft';
 import { space } from '../utils/theme';
 import { Banner } from './Banner';
-import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
+import { PhotoSources } from './PhotoSources';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotoFieldProps extends FieldProps {
@@ -37,26 +37,7 @@ export function PhotoField({ uploads, withCover, ...field }: PhotoFieldProps): R
           ))}
         </View>
       )}
-      {(photos.length < max || max === 1) && (
-        <View style={styles.row}>
-          <Button
-            variant="secondary"
-            compact
-            icon="photo-camera"
-            label={t('photos.take')}
-            onPress={() => uploads.add('camera')}
-            style={styles.source}
-          />
-          <Button
-            variant="secondary"
-            compact
-            icon="photo-library"
-            label={t('photos.choose', { count: max })}
-            onPress={() => uploads.add('library')}
-            style={styles.source}
-          />
-        </View>
-      )}
+      {(photos.length < max || max === 1) && <PhotoSources uploads={uploads} large={withCover && photos.length === 0} />}
       {denied && <Banner tone="warning" message={t(`photos.denied.${denied}`)} actions={settings} />}
       {!!notice && <Banner tone="warning" message={notice} />}
       {!!failure && <Banner tone="error" title={t('photos.failed')} message={failure} actions={retry} />}
@@ -66,5 +47,4 @@ export function PhotoField({ uploads, withCover, ...field }: PhotoFieldProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  source: { flexGrow: 1 },
 });

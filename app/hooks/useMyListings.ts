@@ -1,4 +1,4 @@
-import type { Listing, NewListing, PairCard } from '@outgrown/rules/api/listings';
+import type { Listing, NewListing } from '@outgrown/rules/api/listings';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { queryKeys } from '../services/queryKeys';
@@ -8,7 +8,8 @@ import { usePagedQuery } from './usePagedQuery';
 
 const refreshes = [queryKeys.myListings, queryKeys.browse, queryKeys.offers];
 
-export const useMyListings = (): Paged<PairCard> => usePagedQuery({ queryKey: queryKeys.myListings, path: '/me/listings' });
+export const useMyListings = (status: Listing['status'] | undefined): Paged<Listing> =>
+  usePagedQuery({ queryKey: status ? [...queryKeys.myListings, status] : queryKeys.myListings, path: '/me/listings', params: { status } });
 
 /** A pair read just now, never from the cache: a form filled from an old copy would undo a later edit. */
 export const useFreshListing = (id: string): Loadable<Listing> =>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../components/ConfirmSheet';
-import { IconButton } from '../components/IconButton';
+import { HeaderButton } from '../components/HeaderButton';
 import { Loading } from '../components/Loading';
 import { useListingDraft } from '../hooks/useListingDraft';
 import type { TabProps } from '../navigation/routes';
@@ -14,7 +14,7 @@ export function SellScreen({ navigation }: TabProps<'Sell'>): ReactElement {
   const [asking, setAsking] = useState(false);
 
   useEffect(() => {
-    const clear = <IconButton icon="delete-sweep" color="onHeader" label={t('draft.clear')} onPress={() => setAsking(true)} />;
+    const clear = <HeaderButton label={t('draft.clear')} onPress={() => setAsking(true)} />;
     navigation.setOptions({ headerRight: () => started && clear });
   }, [navigation, started, t]);
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { signUp } from '../support/accounts';
-import { listPair } from '../support/deals';
+import { buyPair, listPair, makeOffer } from '../support/deals';
 import { drawPhoto } from '../support/photos';
 import { expect, test } from './support/fixtures';
 import { addPhoto, describePair, publish } from './support/selling';
@@ -26,7 +26,8 @@ test('a price is read as people type it, or refused with the cause', async ({ se
   const seller = await signUp(server);
   const page = await open(seller, '/app/sell');
   await addPhoto(page);
-  await describePair(page, { shipping: '0' });
+  await describePair(page);
+  await page.getByRole('radio', { name: 'Free' }).click();
 
   const refusals = { '1,200': /comma/, '12.999': /two digits/, '-5': /negative/, '1e2': /digits only/, '4.99': /from \$5 to \$500/ };
   for (const [typed, cause] of Object.entries(refusals)) {
@@ -111,7 +112,7 @@ test('a draft survives a reload, and a publish whose answer is lost makes one pa
   await publish(page);
   expect((await seller.call('GET', '/me/listings')).body.items).toHaveLength(1);
 
-  await button(page, 'Back').click();
+  await button(page, /Your pair is listed/).click();
   await expect(field(page, 'Title')).toHaveValue('');
   await field(page, 'Title').fill('Second thoughts');
   await button(page, 'Start over').click();
@@ -166,4 +167,33 @@ test('a seller edits a pair, sets private thresholds, removes it and lists it ag
   const copy = await publish(page);
   expect(copy).not.toBe(pair.id);
   expect((await seller.call('GET', `/listings/${copy}`)).body).toMatchObject({ ...changed, status: 'active', photo_ids: pair.photo_ids });
+});
+
+test('the form says what such pairs have sold for', async ({ ownServer, open }) => {
+  const server = await ownServer();
+  const [seller, buyer] = [await signUp(server), await signUp(server)];
+  for (const price_cents of [2000, 2200, 2400, 2600, 2800])
+    await buyPair(server, buyer, (await listPair(server, seller, { price_cents })).id);
+  const page = await open(seller, '/app/sell', { on: server });
+  await describePair(page);
+  await expect(shown(page, /usually sell for \$22 to \$26/)).toBeVisible();
+});
+
+test('My listings shows open offers, narrows by state, and leads from a sale to its order', async ({ server, open }) => {
+  const [seller, buyer] = [await signUp(server), await signUp(server)];
+  await makeOffer(server, buyer, (await listPair(server, seller, { title: 'Much wanted' })).id, 2000);
+  const order = await buyPair(server, buyer, (await listPair(server, seller, { title: 'Long gone' })).id);
+  const page = await open(seller, '/app/listings');
+  await expect(button(page, /^Much wanted/)).toContainText('1 open offer');
+  await button(page, 'Edit Much wanted').click();
+  await expect(shown(page, /This pair has open offers/)).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Removed' }).click();
+  await expect(shown(page, 'No removed pairs')).toBeVisible();
+  await page.getByRole('radio', { name: 'Sold' }).click();
+  await button(page, 'See the order: Long gone').waitFor();
+  await expect(button(page, /^Much wanted/)).toBeHidden();
+  await button(page, 'See the order: Long gone').click();
+  await expect(page).toHaveURL(`/app/orders/${order.id}`);
 });

@@ -5,24 +5,41 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { useNow } from '../../hooks/useNow';
+import type { StackProps } from '../../navigation/routes';
 import { space } from '../../utils/theme';
 import { RemoveListingSheet } from '../sell/RemoveListingSheet';
 import { OffersOnPair } from './OffersOnPair';
+import { StandingRow } from './StandingRow';
+
+const JUST_LISTED_MS = 2 * 60_000;
 
 /** The footer of one's own pair. */
 export function OwnerBar({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation(['pair', 'common']);
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackProps<'Listing'>['navigation']>();
   const [removing, setRemoving] = useState(false);
+  const { order_id, pending_offers } = listing.standing;
+  const justListed =
+    useNow(60_000) - Date.parse(listing.created_at) < JUST_LISTED_MS && listing.status === 'active' && pending_offers === 0;
 
   if (listing.status === 'sold') {
-    const sales = { label: t('detail.seeOrders'), onPress: () => navigation.navigate('Orders', { role: 'selling' }) };
-    return <Banner tone="success" message={t('detail.ownLocked.sold')} actions={[sales]} />;
+    const actions = order_id ? [{ label: t('detail.seeOrder'), onPress: () => navigation.navigate('Order', { id: order_id }) }] : [];
+    return <Banner tone="success" message={t('detail.ownLocked.sold')} actions={actions} />;
   }
 
   return (
     <>
       <OffersOnPair listing={listing} />
+      {justListed && (
+        <StandingRow
+          icon="check-circle"
+          tone="success"
+          title={t('detail.justListed')}
+          detail={t('detail.sellAnother')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Sell' })}
+        />
+      )}
       {listing.status === 'reserved' ? (
         <Banner message={t('detail.ownLocked.reserved')} />
       ) : (

@@ -2,13 +2,12 @@ import { CONDITIONS } from '@outgrown/rules/listing';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChoiceCard } from '../../components/ChoiceCard';
+import { View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { FormText } from '../../components/FormText';
+import { OptionRow } from '../../components/OptionRow';
 import type { ListingValues } from '../../utils/listingForm';
 import { conditionMeaning, conditionName } from '../../utils/pairWords';
-import { space } from '../../utils/theme';
 
 export function ConditionFields({ form: { control } }: { form: UseFormReturn<ListingValues> }): ReactElement {
   const { t } = useTranslation('sell');
@@ -17,11 +16,12 @@ export function ConditionFields({ form: { control } }: { form: UseFormReturn<Lis
   return (
     <>
       <FieldError message={fieldState.error?.message} />
-      <View role="radiogroup" aria-label={t('sections.condition')} style={styles.choices}>
+      <View role="radiogroup" aria-label={t('sections.condition')}>
         {CONDITIONS.map(condition => (
-          <ChoiceCard
+          <OptionRow
             key={condition}
-            title={conditionName(condition)}
+            role="radio"
+            label={conditionName(condition)}
             hint={conditionMeaning(condition)}
             selected={condition === field.value}
             onPress={() => field.onChange(condition)}
@@ -32,5 +32,3 @@ export function ConditionFields({ form: { control } }: { form: UseFormReturn<Lis
     </>
   );
 }
-
-const styles = StyleSheet.create({ choices: { gap: space.sm } });

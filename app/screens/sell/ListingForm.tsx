@@ -40,6 +40,7 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
   const footer = (
     <>
       <ErrorBanner error={error} />
+      {!!options.editing?.standing.pending_offers && !error && <Banner message={t('endsOffers')} />}
       <Button label={options.editing ? t('saveChanges') : t('publish')} busy={busy} onPress={submit} />
     </>
   );
@@ -67,7 +68,6 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
       <Card>
         <OfferFields form={form} />
       </Card>
-      {options.editing && <Banner message={t('endsOffers')} />}
     </Screen>
   );
 }

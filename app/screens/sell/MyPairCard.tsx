@@ -1,4 +1,4 @@
-import type { PairCard } from '@outgrown/rules/api/listings';
+import type { Listing } from '@outgrown/rules/api/listings';
 import { dollars } from '@outgrown/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -11,12 +11,13 @@ import { StatePill } from '../../components/StatePill';
 import { pairDetail } from '../../utils/pairWords';
 import type { Tone } from '../../utils/theme';
 
-const TONES: Record<PairCard['status'], Tone> = { active: 'info', reserved: 'warning', sold: 'success', removed: 'neutral' };
+const TONES: Record<Listing['status'], Tone> = { active: 'info', reserved: 'warning', sold: 'success', removed: 'neutral' };
 
-export function MyPairCard({ pair, onRemove }: { pair: PairCard; onRemove: () => void }): ReactElement {
+export function MyPairCard({ pair, onRemove }: { pair: Listing; onRemove: () => void }): ReactElement {
   const { t } = useTranslation(['sell', 'common']);
   const { navigate } = useNavigation();
   const { id, title, status } = pair;
+  const { order_id, pending_offers } = pair.standing;
   const go = {
     view: () => navigate('Listing', { id }),
     edit: () => navigate('EditListing', { id }),
@@ -30,7 +31,13 @@ export function MyPairCard({ pair, onRemove }: { pair: PairCard; onRemove: () =>
         title={title}
         detail={pairDetail(pair)}
         amount={dollars(pair.price_cents)}
-        trailing={<StatePill label={t(`mine.status.${status}`)} tone={TONES[status]} />}
+        trailing={
+          pending_offers > 0 ? (
+            <StatePill label={t('mine.offers', { count: pending_offers })} tone="warning" />
+          ) : (
+            <StatePill label={t(`mine.status.${status}`)} tone={TONES[status]} />
+          )
+        }
         onPress={status === 'removed' ? undefined : go.view}
       />
       {status === 'active' && (
@@ -42,6 +49,17 @@ export function MyPairCard({ pair, onRemove }: { pair: PairCard; onRemove: () =>
             label={t('common:remove')}
             aria-label={t('mine.removeNamed', { title })}
             onPress={onRemove}
+          />
+        </CardActions>
+      )}
+      {status === 'sold' && order_id && (
+        <CardActions>
+          <Button
+            variant="text"
+            compact
+            label={t('mine.order')}
+            aria-label={t('mine.orderNamed', { title })}
+            onPress={() => navigate('Order', { id: order_id })}
           />
         </CardActions>
       )}
