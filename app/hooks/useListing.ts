@@ -1,7 +1,8 @@
 import type { BrowsePage } from '@outgrown/rules/api/browse';
 import type { Listing, PairCard } from '@outgrown/rules/api/listings';
 import { sizeKey, type Size } from '@outgrown/rules/sizes';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from '../services/api';
 import { queryKeys } from '../services/queryKeys';
 
@@ -14,6 +15,20 @@ export const useListing = (id: string): UseQueryResult<Listing> =>
     queryFn: ({ signal }) => api.get<Listing>(`/listings/${encodeURIComponent(id)}`, { signal }),
     refetchOnMount: 'always',
   });
+
+/** A pair's card, if a grid has shown it: enough to draw the top of its screen while the rest is read. */
+export function useSeenCard(id: string): PairCard | undefined {
+  const client = useQueryClient();
+  return useMemo(
+    () =>
+      client
+        .getQueriesData<BrowsePage | InfiniteData<BrowsePage>>({ queryKey: queryKeys.browse, type: 'active' })
+        .flatMap(([, read]) => (read && 'pages' in read ? read.pages : (read ?? [])))
+        .flatMap(page => page.items)
+        .find(card => card.id === id),
+    [client, id]
+  );
+}
 
 /** The newest other pairs in a pair's size. */
 export function useMoreInSize(pair: Size & { id: string }): PairCard[] {

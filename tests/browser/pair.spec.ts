@@ -52,6 +52,56 @@ test('photos change by a swipe or the arrows, and open to full screen', async ({
   await expect(button(page, 'Enlarge photo 3 of 3')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a full-screen photo zooms by a pinch, a double tap or the button, and a drag then moves about in it', async ({ server, open }) => {
+  const seller = await signUp(server);
+  const photo_ids = await Promise.all([1, 2].map(() => uploadPhoto(server, seller)));
+  const page = await open(await signUp(server), `/l/${(await listPair(server, seller, { photo_ids })).id}`, { hasTouch: true });
+  await page.getByLabel('Enlarge photo 2 of 2').waitFor({ state: 'attached' });
+  await button(page, 'Enlarge photo 1 of 2').click();
+  const viewer = page.getByRole('dialog', { name: 'Photos' });
+  const photo = viewer.getByRole('img', { name: /photo 1 of 2/ });
+  const measure = (side: 'width' | 'x') => expect.poll(async () => Math.round((await photo.boundingBox())![side]) + 0);
+  const screen = await page.context().newCDPSession(page);
+  const touch = async (fingersAt: (step: number) => number[]) => {
+    for (let step = 0; step <= 10; step++) {
+      const touchPoints = fingersAt(step).map((x, id) => ({ id, x, y: 420 }));
+      await screen.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+
+  await button(viewer, 'Zoom in').click();
+  await measure('width').toBe(390 * 2.5);
+  await touch(step => [380 - 37 * step]);
+  await measure('x').toBe(390 - 390 * 2.5);
+  await expect(shown(viewer, '1 / 2')).toBeVisible();
+  await page.mouse.dblclick(200, 420);
+  await measure('width').toBe(390);
+
+  await touch(step => [170 - 12 * step, 220 + 12 * step]);
+  await measure('width').toBeGreaterThan(600);
+  await button(viewer, 'Zoom out').click();
+  await measure('width').toBe(390);
+  await touch(step => [380 - 37 * step]);
+  await expect(shown(viewer, '2 / 2')).toBeVisible();
+});
+
+test('a pair opened from its card shows at once, and can be bought when the rest has come', async ({ server, open }) => {
+  const pair = await listPair(server, await signUp(server), { title: 'Quick to open', description: 'Slow to read.' });
+  const page = await open(await signUp(server));
+  const held = new Promise<() => Promise<void>>(hold => page.route(`**/listings/${pair.id}`, route => hold(() => route.continue())));
+  await card(page, 'Quick to open').click();
+  await expect(page.getByRole('heading', { name: 'Quick to open', level: 2 })).toBeVisible();
+  await expect(button(page, 'Buy now')).toBeHidden();
+
+  await (
+    await held
+  )();
+  await page.unrouteAll();
+  await expect(shown(page, 'Slow to read.')).toBeVisible();
+  await expect(button(page, 'Buy now')).toBeVisible();
+});
+
 test('acceptance 11: a shared link opens that pair, after sign-in if need be, and Back goes Home', async ({ server, open }) => {
   const pair = await listPair(server, await signUp(server), { title: 'Worth a look' });
   const sender = await open(await signUp(server), `/l/${pair.id}`, { permissions: ['clipboard-read', 'clipboard-write'] });

@@ -1,18 +1,20 @@
 import type { Listing } from '@outgrown/rules/api/listings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../contexts/layout';
+import { makeStyles } from '../../contexts/theme';
 import { conditionMeaning, conditionName, shoeTypeName, widthName } from '../../utils/pairWords';
-import { space } from '../../utils/theme';
 
 /** The details, the seller's words, the seller, and the protection. */
 export function PairFacts({ listing }: { listing: Listing }): ReactElement {
   const { t, i18n } = useTranslation('pair');
+  const styles = useStyles();
   const { condition, shoe_type, description, seller } = listing;
 
   return (
@@ -22,6 +24,11 @@ export function PairFacts({ listing }: { listing: Listing }): ReactElement {
         <Fact label={t('detail.width')} value={widthName(listing.width)} />
         {shoe_type !== 'other' && <Fact label={t('detail.type')} value={shoeTypeName(shoe_type)} />}
         <Fact label={t('detail.listed')} value={new Date(listing.created_at).toLocaleDateString(i18n.language, { dateStyle: 'medium' })} />
+        {description !== '' && (
+          <Text selectable style={styles.description}>
+            {description}
+          </Text>
+        )}
       </Card>
       <Card>
         <View style={styles.row}>
@@ -31,7 +38,6 @@ export function PairFacts({ listing }: { listing: Listing }): ReactElement {
             <Rating user={seller} />
           </View>
         </View>
-        {description !== '' && <Text selectable>{description}</Text>}
       </Card>
       <Banner tone="success" icon="verified-user" title={t('detail.protectionTitle')} message={t('detail.protection')} />
     </>
@@ -39,12 +45,14 @@ export function PairFacts({ listing }: { listing: Listing }): ReactElement {
 }
 
 function Fact({ label, value, hint }: { label: string; value: string; hint?: string }): ReactElement {
+  const styles = useStyles();
+  const beside = !useLayout().largeText;
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={beside && styles.row}>
       <Text color="quiet" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.fill}>
+      <View style={beside && styles.fill}>
         <Text bold={!!hint}>{value}</Text>
         {!!hint && (
           <Text variant="small" color="quiet">
@@ -56,8 +64,9 @@ function Fact({ label, value, hint }: { label: string; value: string; hint?: str
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, space }) => ({
   row: { flexDirection: 'row', gap: space.sm + space.xs },
   label: { minWidth: 80 },
   fill: { flex: 1 },
-});
+  description: { paddingTop: space.sm + space.xs, borderTopWidth: 1, borderTopColor: colors.line },
+}));

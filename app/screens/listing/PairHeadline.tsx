@@ -1,5 +1,5 @@
 import type { SizeAlert } from '@outgrown/rules/api/alerts';
-import type { Listing } from '@outgrown/rules/api/listings';
+import type { PairCard } from '@outgrown/rules/api/listings';
 import { dollars } from '@outgrown/rules/money';
 import { rungOf } from '@outgrown/rules/sizes';
 import type { ReactElement } from 'react';
@@ -14,29 +14,36 @@ import { wearersOf } from '../../utils/children';
 import { equivalents, fitLabel } from '../../utils/pairWords';
 
 /** What a parent looks for first: what it is, what it costs, and whom it fits. */
-export function PairHeadline({ listing, savedSizes }: { listing: Listing; savedSizes: SizeAlert[] }): ReactElement {
+export function PairHeadline({ pair, savedSizes }: { pair: PairCard; savedSizes: SizeAlert[] }): ReactElement {
   const { t } = useTranslation('pair');
   const styles = useStyles();
-  const { price_cents: price, shipping_cents: shipping } = listing;
-  const rung = rungOf(listing);
-  const { now, next } = wearersOf(listing, savedSizes);
-  const namesOf = (children: SizeAlert[]): string => [...new Set(children.flatMap(child => child.label ?? []))].join(t('detail.and'));
+  const { price_cents: price, shipping_cents: shipping } = pair;
+  const rung = rungOf(pair);
+  const { now, next } = wearersOf(pair, savedSizes);
+  const fits = new Set(now.map(({ label: name }) => (name ? t('detail.fits', { name }) : t('detail.fitsSaved'))));
+  const fitsNext = new Set(next.map(({ label: name }) => (name ? t('detail.nextFor', { name }) : t('detail.nextSaved'))));
 
   return (
     <Card>
       <View style={styles.name}>
         <Text variant="small" color="quiet" bold>
-          {listing.brand}
+          {pair.brand}
         </Text>
         <Text variant="title" role="heading" aria-level={2}>
-          {listing.title}
+          {pair.title}
         </Text>
         <View style={styles.price}>
-          <Text variant="hero" color={listing.status === 'sold' ? 'quiet' : 'primary'}>
+          <Text variant="hero" color={pair.status === 'sold' ? 'quiet' : 'primary'}>
             {dollars(price)}
           </Text>
           <Text variant="small" color="quiet">
             {shipping > 0 ? t('plusShipping', { shipping: dollars(shipping), total: dollars(price + shipping) }) : t('freeShipping')}
+          </Text>
+        </View>
+        <View style={styles.badge}>
+          <Icon name="verified-user" size={16} color="success" />
+          <Text variant="small" color="success" style={styles.badgeWords}>
+            {t('detail.protected')}
           </Text>
         </View>
       </View>
@@ -45,14 +52,14 @@ export function PairHeadline({ listing, savedSizes }: { listing: Listing; savedS
         <View style={styles.sizeWords}>
           <View style={styles.fits}>
             <Text variant="heading" style={styles.sizeName}>
-              {fitLabel(listing)}
+              {fitLabel(pair)}
             </Text>
-            {now.length > 0 && (
-              <StatePill tone="success" label={namesOf(now) ? t('detail.fits', { names: namesOf(now) }) : t('detail.fitsSaved')} />
-            )}
-            {next.length > 0 && (
-              <StatePill tone="info" label={namesOf(next) ? t('detail.nextFor', { names: namesOf(next) }) : t('detail.nextSaved')} />
-            )}
+            {[...fits].map(label => (
+              <StatePill key={label} tone="success" label={label} />
+            ))}
+            {[...fitsNext].map(label => (
+              <StatePill key={label} tone="info" label={label} />
+            ))}
           </View>
           <Text variant="small" color="quiet">
             {rung && equivalents(rung)}
@@ -66,6 +73,8 @@ export function PairHeadline({ listing, savedSizes }: { listing: Listing; savedS
 const useStyles = makeStyles(({ colors, space }) => ({
   name: { gap: 2 },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm, marginTop: space.xs },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  badgeWords: { flex: 1 },
   size: { flexDirection: 'row', gap: space.sm + space.xs, paddingTop: space.sm + space.xs, borderTopWidth: 1, borderTopColor: colors.line },
   sizeWords: { flex: 1, gap: space.xs },
   fits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },

@@ -25,7 +25,7 @@ export function PhotoSwiper(props: SlidesProps): ReactElement {
 
   return (
     <View style={{ width, height }}>
-      <Suspense fallback={still}>{ids.length > 1 ? <SlidingPhotos {...props} /> : still}</Suspense>
+      <Suspense fallback={still}>{ids.length > 1 || props.zoom ? <SlidingPhotos {...props} /> : still}</Suspense>
       {ids.length > 1 && (
         <View style={styles.controls}>
           <IconButton
