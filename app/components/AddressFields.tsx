@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../contexts/layout';
 import type { AddressValues } from '../hooks/useAddressForm';
 import { space } from '../utils/theme';
 import { FormText } from './FormText';
@@ -11,6 +12,7 @@ type Part = Exclude<keyof AddressValues, 'country'>;
 
 export function AddressFields({ form, onSubmit }: { form: UseFormReturn<AddressValues>; onSubmit: () => void }): ReactElement {
   const { t } = useTranslation('account');
+  const beside = !useLayout().largeText;
   const field = (name: Part, next?: Part) =>
     ({
       control: form.control,
@@ -37,10 +39,10 @@ export function AddressFields({ form, onSubmit }: { form: UseFormReturn<AddressV
       <FormText {...fields.line1} autoComplete="address-line1" />
       <FormText {...fields.line2} autoComplete="address-line2" />
       <FormText {...fields.city} textContentType="addressCity" />
-      <View style={styles.row}>
-        <FormText {...fields.region} textContentType="addressState" style={styles.half} />
+      <View style={[styles.pair, beside && styles.row]}>
+        <FormText {...fields.region} textContentType="addressState" style={beside && styles.half} />
         {/* A number pad has no hyphen for a ZIP+4. */}
-        <FormText {...fields.zip} autoComplete="postal-code" keyboardType="numbers-and-punctuation" style={styles.half} />
+        <FormText {...fields.zip} autoComplete="postal-code" keyboardType="numbers-and-punctuation" style={beside && styles.half} />
       </View>
       <Text variant="small" color="quiet">
         {t('address.usOnly')}
@@ -49,4 +51,4 @@ export function AddressFields({ form, onSubmit }: { form: UseFormReturn<AddressV
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md }, half: { flex: 1 } });
+const styles = StyleSheet.create({ pair: { gap: space.md }, row: { flexDirection: 'row' }, half: { flex: 1 } });

@@ -9,7 +9,7 @@ export type AddressValues = PostalAddress & { line2: string };
 const BLANK = { name: '', line1: '', city: '', region: '', postal_code: '', country: 'US' };
 const resolver = resolverOf<AddressValues>(addressProblems);
 
-interface AddressForm {
+export interface AddressForm {
   form: UseFormReturn<AddressValues>;
   submit: () => void;
   busy: boolean;

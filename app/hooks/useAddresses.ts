@@ -7,7 +7,7 @@ import { useAction, type Action } from './useAction';
 const PATH = '/me/addresses';
 const refreshes = [queryKeys.addresses];
 
-/** Every address of the account, the usual one first. */
+/** Every address of the account, the default first. */
 export const useAddresses = (): UseQueryResult<Address[]> =>
   useQuery({
     queryKey: queryKeys.addresses,

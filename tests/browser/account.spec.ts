@@ -44,6 +44,13 @@ test('Onboarding saves a name, a child’s size and an address, and then the sha
   await button(page, 'Continue').click();
 
   await fillAddress(page);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(field(page, 'Display name')).toHaveValue('Dana');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Maya')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(field(page, 'City')).toHaveValue('Boston');
   await button(page, 'Start browsing').click();
   await expect(shown(page, 'Shared sandals')).toBeVisible();
   await button(page, 'Back').click();
@@ -110,7 +117,7 @@ test('a name and a photo are changed on Profile, and it opens from the cache wit
   await expect(shown(page, 'Zoë <b>')).toBeVisible();
 });
 
-test('addresses are added, corrected, made the usual one and deleted', async ({ server, open }) => {
+test('addresses are added, corrected, made the default and deleted', async ({ server, open }) => {
   const user = await signUp(server);
   await addAddress(server, user, { line1: '1 Old Road' });
   const page = await open(user, '/app/addresses');
@@ -129,8 +136,8 @@ test('addresses are added, corrected, made the usual one and deleted', async ({ 
   await field(page, 'ZIP code').fill('02134-1001');
   await field(page, 'ZIP code').press('Enter');
   await expect(shown(page, /MA 02134-1001/)).toBeVisible();
-  await button(page, 'Make usual: 12 Elm Street').click();
-  await expect(button(page, 'Make usual: 1 Old Road')).toBeVisible();
+  await button(page, 'Make default: 12 Elm Street').click();
+  await expect(button(page, 'Make default: 1 Old Road')).toBeVisible();
   await button(page, 'Delete 1 Old Road').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(page.getByText('1 Old Road')).toHaveCount(0);

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressFields } from '../../components/AddressFields';
-import { useAddressForm } from '../../hooks/useAddressForm';
+import type { AddressForm } from '../../hooks/useAddressForm';
 import { StepFrame, type StepProps } from './StepFrame';
 
-export function AddressStep({ place }: StepProps): ReactElement {
+export function AddressStep({ place, form, submit, busy, error }: StepProps & AddressForm): ReactElement {
   const { t } = useTranslation('account');
-  const { form, submit, busy, error } = useAddressForm(undefined, place.next);
   const proceed = form.formState.isDirty ? submit : place.next;
 
   return (

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNameForm } from '../../hooks/useNameForm';
+import type { NameForm } from '../../hooks/useNameForm';
 import { NameField } from '../profile/NameField';
 import { StepFrame, type StepProps } from './StepFrame';
 
-export function NameStep({ place }: StepProps): ReactElement {
+export function NameStep({ place, form, submit, busy, error }: StepProps & NameForm): ReactElement {
   const { t } = useTranslation('account');
-  const { form, submit, busy, error } = useNameForm('', place.next);
   const proceed = (): void => (form.getValues('display_name').trim() ? submit() : place.next());
 
   return (

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Header } from '../../components/Header';
+import { HeaderButton } from '../../components/HeaderButton';
 import { Screen } from '../../components/Screen';
-import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
 
 export interface StepProps {
-  place: { number: number; total: number; next: () => void; skipAll: () => void };
+  place: { number: number; total: number; next: () => void; back: (() => void) | undefined; skipAll: () => void };
 }
 
 interface StepFrameProps extends StepProps {
@@ -25,13 +25,7 @@ export function StepFrame({ place, title, hint, action, error, children }: Props
   const styles = useStyles();
   const { number, total } = place;
 
-  const skip = (
-    <Tappable onPress={place.skipAll} style={styles.skip}>
-      <Text color="onHeader" bold>
-        {t('onboarding.skip')}
-      </Text>
-    </Tappable>
-  );
+  const skip = <HeaderButton label={t('onboarding.skip')} onPress={place.skipAll} />;
   const footer = (
     <>
       <ErrorBanner error={error} />
@@ -40,7 +34,7 @@ export function StepFrame({ place, title, hint, action, error, children }: Props
   );
 
   return (
-    <Screen header={<Header title={t('onboarding.title')} right={skip} />} footer={footer}>
+    <Screen header={<Header title={t('onboarding.title')} onBack={place.back} right={skip} />} footer={footer}>
       <View accessible role="img" aria-label={t('onboarding.step', { number, total })} style={styles.dots}>
         {Array.from({ length: total }, (_, index) => (
           <View key={index} style={[styles.dot, index < number && styles.reached]}>
@@ -62,7 +56,6 @@ export function StepFrame({ place, title, hint, action, error, children }: Props
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  skip: { justifyContent: 'center', paddingHorizontal: space.sm },
   dots: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm },
   dot: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.line },
   reached: { backgroundColor: colors.primary },
