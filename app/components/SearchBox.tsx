@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../contexts/theme';
+import { LARGEST_TEXT, textSize } from '../utils/textSize';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
@@ -49,6 +50,7 @@ export function SearchBox({ value, onChange, onSubmit, onClear, ref }: SearchBox
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         maxLength={LIMITS.searchCharacters}
         value={value}
         onChangeText={onChange}
@@ -60,7 +62,7 @@ export function SearchBox({ value, onChange, onSubmit, onClear, ref }: SearchBox
   );
 }
 
-const useStyles = makeStyles(({ colors, dark, radius, size, space, type }) => ({
+const useStyles = makeStyles(({ colors, dark, radius, size, space }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +74,12 @@ const useStyles = makeStyles(({ colors, dark, radius, size, space, type }) => ({
     backgroundColor: dark ? colors.well : colors.card,
   },
   fill: { flex: 1 },
-  input: { minWidth: 0, minHeight: size.target, fontSize: type.body.fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    minWidth: 0,
+    minHeight: size.target,
+    fontSize: textSize('body').fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

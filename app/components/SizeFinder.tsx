@@ -1,4 +1,4 @@
-import { findSize, MEASURES, type Measure } from '@outgrown/rules/sizeFinder';
+import { findSize, type Measure } from '@outgrown/rules/sizeFinder';
 import type { Rung } from '@outgrown/rules/sizes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
+const MEASURES: Measure[] = ['inches', 'cm', 'eu', 'uk'];
 const EXAMPLES: Record<Measure, string> = { cm: '16.5', inches: '6.5', eu: '28', uk: '10.5' };
 
 /** A button that opens the size finder, which hands back the size that the parent confirms. */
@@ -37,7 +38,7 @@ export function SizeFinder({ onPick }: { onPick: (size: Rung) => void }): ReactE
 function FinderForm({ onPick }: { onPick: (size: Rung) => void }): ReactElement {
   const { t } = useTranslation('pair');
   const styles = useStyles();
-  const [measure, setMeasure] = useState<Measure>('cm');
+  const [measure, setMeasure] = useState<Measure>('inches');
   const [typed, setTyped] = useState('');
   const [finished, setFinished] = useState(false);
   const { sizes = [], problem } = findSize(measure, typed);

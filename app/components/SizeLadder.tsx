@@ -1,4 +1,5 @@
-import { LADDER, SIZE_SYSTEMS, type Rung, type SizeSystem } from '@outgrown/rules/sizes';
+import type { SizeChoice } from '@outgrown/rules/filters';
+import { LADDER, SIZE_SYSTEMS, sizeKey, type Rung, type SizeSystem } from '@outgrown/rules/sizes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +11,11 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface SizeLadderProps {
-  /** Keys such as "toddler:8". */
-  chosen: readonly string[];
+  chosen: readonly SizeChoice[];
   onPick: (size: Rung) => void;
   multiple?: boolean;
   counts?: SizeCounts;
-  /** The group that starts open; by default, that of the first chosen size. */
+  /** The group that starts open. One stays open from then on. */
   firstOpen?: SizeSystem;
 }
 
@@ -23,13 +23,15 @@ interface SizeLadderProps {
 export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: SizeLadderProps): ReactElement {
   const { t } = useTranslation('pair');
   const styles = useStyles();
-  const [open, setOpen] = useState(() => firstOpen ?? LADDER.find(rung => chosen.includes(rung.key))?.size_system);
+  const [open, setOpen] = useState(firstOpen);
 
   return (
     <View>
       {SIZE_SYSTEMS.map(system => {
         const rungs = LADDER.filter(rung => rung.size_system === system);
-        const picked = rungs.filter(rung => chosen.includes(rung.key)).map(rung => rung.size_value);
+        const picked = chosen
+          .filter(size => size.size_system === system)
+          .map(({ size_value: size, width }) => (width ? t(`ladder.${width}`, { size }) : size));
         const total = counts && groupTotal(counts, system);
         const hint =
           picked.length > 0
@@ -40,7 +42,7 @@ export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: Size
             <Tappable
               aria-expanded={open === system}
               aria-label={[groupName(system), hint, total !== undefined && pairCount(total)].filter(Boolean).join(', ')}
-              onPress={() => setOpen(open === system ? undefined : system)}
+              onPress={() => setOpen(system)}
               style={[styles.groupRow, picked.length > 0 && styles.groupChosen]}
             >
               <View style={styles.words}>
@@ -54,7 +56,7 @@ export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: Size
               <Text variant="small" color="quiet">
                 {total?.toLocaleString()}
               </Text>
-              <Icon name={open === system ? 'expand-less' : 'expand-more'} />
+              <Icon name="expand-more" color={open === system ? 'clear' : 'quiet'} />
             </Tappable>
             {open === system && (
               <View role={multiple ? 'group' : 'radiogroup'} aria-label={groupName(system)} style={styles.rungs}>
@@ -63,7 +65,7 @@ export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: Size
                     key={rung.key}
                     rung={rung}
                     role={multiple ? 'checkbox' : 'radio'}
-                    chosen={chosen.includes(rung.key)}
+                    chosen={chosen.some(size => sizeKey(size) === rung.key)}
                     count={counts && (counts[rung.key] ?? 0)}
                     onPress={() => onPick(rung)}
                   />

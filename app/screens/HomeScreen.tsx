@@ -7,6 +7,7 @@ import { useLayout } from '../contexts/layout';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import type { TabProps } from '../navigation/routes';
 import { writeChoices } from '../utils/choices';
+import { chosenFilters } from '../utils/choiceWords';
 import { ChildChips } from './browse/ChildChips';
 import { PairBrowser } from './browse/PairBrowser';
 import { useBrowsing } from './browse/useBrowsing';
@@ -52,7 +53,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
       lead={openLadder => (
         <>
           <ChildChips {...browsing} />
-          {!wide && choices.size.length === 0 && <SizeGroups counts={results.counts?.size} onOpen={openLadder} />}
+          {!wide && chosenFilters(choices).length === 0 && <SizeGroups counts={results.counts?.size} onOpen={openLadder} />}
         </>
       )}
     />

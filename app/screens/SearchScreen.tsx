@@ -61,7 +61,7 @@ export function SearchScreen(_props: TabProps<'Search'>): ReactElement {
       )}
       lead={() => (
         <>
-          {browsing.savedSizes.length > 0 && <ChildChips {...browsing} />}
+          {!!browsing.savedSizes?.length && <ChildChips {...browsing} />}
           {text.trim() === '' ? (
             <SearchStarters {...browsing} searches={searches} onSearch={submit} />
           ) : (

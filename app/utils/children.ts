@@ -2,7 +2,7 @@ import type { SizeAlert } from '@outgrown/rules/api/alerts';
 import { sizeChoiceKey } from '@outgrown/rules/filters';
 import { sizeKey, stepFrom, type Size } from '@outgrown/rules/sizes';
 import type { Width } from '@outgrown/rules/listing';
-import type { Choices } from './choices';
+import { sizeKeysOf, type Choices } from './choices';
 
 /** A child one size on, at the same width; undefined at the top of the ladder. */
 export function grown(child: SizeAlert): SizeAlert | undefined {
@@ -13,13 +13,17 @@ export function grown(child: SizeAlert): SizeAlert | undefined {
 export const choicesFor = (child: SizeAlert): Partial<Choices> => ({ child: child.id, size: [sizeChoiceKey(child)] });
 
 /** The child being shopped for, as long as the size filter still holds just their size or the next. */
-export function chosenChild({ child: id, size }: Choices, saved: SizeAlert[]): { child: SizeAlert; sizeUp: boolean } | undefined {
+export function chosenChild({ child: id, size }: Choices, saved: SizeAlert[] = []): { child: SizeAlert; sizeUp: boolean } | undefined {
   const child = saved.find(alert => alert.id === id);
   if (!child || size.length !== 1) return undefined;
   const next = grown(child);
   const sizeUp = !!next && size[0] === sizeChoiceKey(next);
   return sizeUp || size[0] === sizeChoiceKey(child) ? { child, sizeUp } : undefined;
 }
+
+/** Whether the size filter holds every saved size and no other, as "My sizes" leaves it. */
+export const allChildrenChosen = (choices: Choices, saved: SizeAlert[] = []): boolean =>
+  saved.length > 0 && !chosenChild(choices, saved) && sizeKeysOf(saved).join() === choices.size.join();
 
 /** The children whom a pair fits now, and those who will grow into it next. An alert's brand has no part in a fit. */
 export function wearersOf(pair: Size & { width: Width }, saved: SizeAlert[]): { now: SizeAlert[]; next: SizeAlert[] } {

@@ -3,7 +3,7 @@ import { sizeChoiceKey, type SizeChoice } from '@outgrown/rules/filters';
 import { dollars } from '@outgrown/rules/money';
 import { t } from 'i18next';
 import { chosenCount, cleared, sizesOf, toggled, type Choices } from './choices';
-import { conditionName, pairCount, shoeTypeName, sizeLabel, sizePhrase, widthName } from './pairWords';
+import { conditionName, fitPhrase, pairCount, shoeTypeName, sizeLabel, widthName } from './pairWords';
 
 export interface PriceRange {
   min_price_cents?: number;
@@ -36,7 +36,7 @@ export function wayOutLabel(way: WayOut): string {
   const { count } = way;
   switch (way.kind) {
     case 'near_size':
-      return t('browse:wayOut.near_size', { count, size: sizePhrase(way) });
+      return t('browse:wayOut.near_size', { count, size: fitPhrase(sizesOf(way.filters.size ?? [])[0] ?? way) });
     case 'without_filter':
       return t(`browse:wayOut.${way.filter}`, { count });
     case 'without_words':

@@ -20,7 +20,12 @@ export const sizePhrase = (size: Size): string => sizeLabel(size).toLowerCase();
 export const fitLabel = (pair: Size & { width?: AlertWidth }): string =>
   pair.width === 'wide' ? t('pair:withWidth', { size: sizeLabel(pair), width: widthName('wide') }) : sizeLabel(pair);
 
+/** "little kid 11 wide", for the middle of a sentence. */
+export const fitPhrase = (pair: Size & { width?: AlertWidth }): string =>
+  pair.width === 'wide' ? t('pair:widePhrase', { size: sizePhrase(pair) }) : sizePhrase(pair);
+
 /** "Little kid 11 · Wide · Nike": the line under a pair's title in a row. */
 export const pairDetail = (pair: Size & { width: AlertWidth; brand: string }): string => [fitLabel(pair), pair.brand].join(' · ');
 
+/** Two lines: the EU and UK sizes, then the foot's length. */
 export const equivalents = ({ eu, uk, cm, inches }: Rung): string => t('pair:equivalents', { eu, uk, cm, inches: inches.toFixed(1) });

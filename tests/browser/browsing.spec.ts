@@ -47,7 +47,7 @@ test('a wide screen keeps the ladder beside the grid, and columns follow the wid
   await expectAccessible(page);
   await button(page, 'Clear all').click();
   await button(page, 'Not sure? Find the size').click();
-  await field(page, 'Foot length in cm').fill('15');
+  await field(page, 'Foot length in inches').fill('6');
   await expectAccessible(page);
   await button(page, 'Close').click();
 
@@ -76,6 +76,35 @@ test('one tap shows what fits a child, and My sizes keeps each child’s own wid
   await expectPairs(page, ['Roomy trainers', ...TODDLER_8]);
   await tick(page, 'My sizes').click();
   await expect(shown(page, '70 pairs')).toBeVisible();
+});
+
+test('the ladder opens at a child’s own group, and a wide foot is named wherever the size is', async ({ visit }) => {
+  const { page } = await visit('/', { sizes: [{ label: 'Theo', size_system: 'big_kid', size_value: 3.5, width: 'wide' }] });
+  await tick(page, /^Theo/).waitFor();
+  await button(page, 'Size').click();
+  await expect(tick(page, 'Big kid 4, 2 pairs')).toBeVisible();
+  await button(page, 'Close').click();
+
+  await tick(page, /^Theo/).click();
+  await expect(shown(page, 'Theo wears big kid 3.5 wide')).toBeVisible();
+  await button(page, '1 in big kid 4 wide').click();
+  await expectPairs(page, ['Roomy trainers']);
+  await button(page, 'Size, 1 chosen').click();
+  await expect(button(page, /^Big kid, Chosen: 4 wide/)).toBeVisible();
+});
+
+test('a parent with saved sizes is not asked to add one while they load', async ({ visit }) => {
+  const { page } = await visit('/health', { sizes: [MIA] });
+  const held = new Promise<() => Promise<void>>(hold =>
+    page.route('**/size-alerts?*', route => hold(() => route.continue()), { times: 1 })
+  );
+  await page.goto('/');
+  await card(page, 'Slim cleats').waitFor();
+  await expect(button(page, 'Add a child’s size')).toHaveCount(0);
+  await (
+    await held
+  )();
+  await expect(tick(page, /^Mia/)).toBeVisible();
 });
 
 test('a child is added from Home, looks a size up across groups, and grows', async ({ visit }) => {
@@ -157,6 +186,9 @@ test('the size finder turns a foot or a tag into a size to confirm', async ({ vi
   const { page } = await visit();
   await button(page, 'Size').click();
   await button(page, 'Not sure? Find the size').click();
+  await field(page, 'Foot length in inches').fill('6 7/8');
+  await expect(shown(page, 'About little kid 11')).toBeVisible();
+  await page.getByRole('radio', { name: 'Foot in cm' }).click();
   await field(page, 'Foot length in cm').fill('40');
   await expect(shown(page, /above the largest size/)).toBeVisible();
   await field(page, 'Foot length in cm').fill('17,3');

@@ -20,32 +20,37 @@ export function SavedSizeCard({ alert, onEdit }: { alert: SizeAlert; onEdit: () 
   const { id, label, width, brand } = alert;
   const name = label ? t('browse:children.chip', { name: label, size: sizeLabel(alert) }) : sizeLabel(alert);
   const enabled = (save.isPending ? save.variables.enabled : undefined) ?? alert.enabled;
-  const terms = [width === 'regular' ? t('regularWidth') : widthName(width), brand ? t('onlyBrand', { brand }) : t('anyBrand')];
+  const terms = [
+    label && sizeLabel(alert),
+    width === 'regular' ? t('regularWidth') : widthName(width),
+    brand && t('onlyBrand', { brand }),
+    !enabled && t('off'),
+  ];
 
   return (
     <Card>
       <SwitchRow
-        label={name}
+        label={label ?? name}
         aria-label={t('switch', { name })}
-        hint={[...terms, enabled ? t('on') : t('off')].join(' · ')}
+        hint={terms.filter(Boolean).join(' · ')}
         value={enabled}
         onChange={on => save.mutate({ id, enabled: on })}
       />
       <CardActions>
-        <Button
-          label={t('common:delete')}
-          aria-label={t('deleteNamed', { name })}
-          variant="dangerText"
-          compact
-          onPress={() => setDeleting(true)}
-        />
-        <Button label={t('common:edit')} aria-label={t('editNamed', { name })} variant="text" compact onPress={onEdit} />
         <Button
           label={t('seePairs')}
           aria-label={t('seePairsFor', { name })}
           variant="text"
           compact
           onPress={() => browseWith(choicesFor(alert))}
+        />
+        <Button label={t('common:edit')} aria-label={t('editNamed', { name })} variant="text" compact onPress={onEdit} />
+        <Button
+          label={t('common:delete')}
+          aria-label={t('deleteNamed', { name })}
+          variant="dangerText"
+          compact
+          onPress={() => setDeleting(true)}
         />
       </CardActions>
       <ConfirmSheet

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
-import { choicesFor, chosenChild } from '../../utils/children';
+import { allChildrenChosen, choicesFor, chosenChild } from '../../utils/children';
 import { sizeKeysOf, sizesOf } from '../../utils/choices';
 import { fitLabel } from '../../utils/pairWords';
+import { size } from '../../utils/theme';
 import { SavedSizeSheet } from '../sizes/SavedSizeSheet';
 import { ChosenChild } from './ChosenChild';
 import type { Browsing } from './useBrowsing';
@@ -15,9 +17,11 @@ const NO_ONE = { child: undefined, size: [] };
 export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElement {
   const { t } = useTranslation('browse');
   const [adding, setAdding] = useState(false);
+  // Keeps the line's place, so that the grid does not jump when the chips come.
+  if (!savedSizes) return <View style={styles.awaited} />;
+
   const chosen = chosenChild(choices, savedSizes);
-  const everyone = sizeKeysOf(savedSizes);
-  const allChosen = !chosen && everyone.join() === choices.size.join();
+  const allChosen = allChildrenChosen(choices, savedSizes);
   const [onlySize, ...otherSizes] = sizesOf(choices.size);
 
   return (
@@ -27,7 +31,7 @@ export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElem
           <Chip
             label={t('children.mine')}
             selected={allChosen}
-            onPress={() => change(allChosen ? NO_ONE : { ...NO_ONE, size: everyone })}
+            onPress={() => change(allChosen ? NO_ONE : { ...NO_ONE, size: sizeKeysOf(savedSizes) })}
           />
         )}
         {savedSizes.map(child => (
@@ -38,6 +42,7 @@ export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElem
             aria-label={child.label ? t('children.chip', { name: child.label, size: fitLabel(child) }) : fitLabel(child)}
             selected={child === chosen?.child}
             onPress={() => change(child === chosen?.child ? NO_ONE : choicesFor(child))}
+            style={!!child.label && styles.named}
           />
         ))}
         <Chip
@@ -58,3 +63,9 @@ export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  awaited: { height: size.target },
+  // One long name must not push the other children out of sight.
+  named: { maxWidth: 150 },
+});

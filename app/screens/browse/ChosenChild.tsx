@@ -9,7 +9,7 @@ import { makeStyles } from '../../contexts/theme';
 import { useSaveSizeAlert } from '../../hooks/useSizeAlerts';
 import { choicesFor, grown } from '../../utils/children';
 import type { ChangeChoices } from '../../utils/choices';
-import { sizePhrase } from '../../utils/pairWords';
+import { fitPhrase } from '../../utils/pairWords';
 import { showToast } from '../../utils/toast';
 
 interface ChosenChildProps {
@@ -25,7 +25,7 @@ export function ChosenChild({ child, sizeUp, change }: ChosenChildProps): ReactE
   const save = useSaveSizeAlert({ inlineError: true });
   const [asking, setAsking] = useState(false);
   const next = grown(child);
-  const size = sizePhrase(child);
+  const size = fitPhrase(child);
 
   const moveUp = async ({ id, size_system, size_value }: SizeAlert): Promise<void> => {
     // This card leaves with the old size, so it waits on the promise: `mutate` drops the callbacks of a card that has gone.
@@ -33,7 +33,7 @@ export function ChosenChild({ child, sizeUp, change }: ChosenChildProps): ReactE
     if (!moved) return;
     setAsking(false);
     change(choicesFor(moved));
-    showToast({ tone: 'success', message: t('children.grownDone', { size: sizePhrase(moved) }) });
+    showToast({ tone: 'success', message: t('children.grownDone', { size: fitPhrase(moved) }) });
   };
 
   return (
@@ -42,7 +42,7 @@ export function ChosenChild({ child, sizeUp, change }: ChosenChildProps): ReactE
         <Text bold>{child.label ? t('children.wears', { name: child.label, size }) : t('children.saved', { size })}</Text>
         {(!next || sizeUp) && (
           <Text variant="small" color="quiet">
-            {next ? t('children.showingNext', { size: sizePhrase(next) }) : t('children.largest')}
+            {next ? t('children.showingNext', { size: fitPhrase(next) }) : t('children.largest')}
           </Text>
         )}
       </View>
@@ -52,7 +52,7 @@ export function ChosenChild({ child, sizeUp, change }: ChosenChildProps): ReactE
           <Chip icon="height" label={t('children.grown')} onPress={() => setAsking(true)} />
           <ConfirmSheet
             visible={asking}
-            title={t('children.grownTitle', { size: sizePhrase(next) })}
+            title={t('children.grownTitle', { size: fitPhrase(next) })}
             message={t('children.grownMessage', { from: size })}
             confirmLabel={t('children.grownConfirm')}
             busy={save.isPending}

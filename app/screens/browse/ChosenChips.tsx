@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
-import { chosenChild } from '../../utils/children';
+import { allChildrenChosen, chosenChild } from '../../utils/children';
 import { NO_FILTERS } from '../../utils/choices';
 import { chosenFilters } from '../../utils/choiceWords';
 import { space } from '../../utils/theme';
@@ -11,8 +11,9 @@ import type { Browsing } from './useBrowsing';
 
 export function ChosenChips({ choices, change, savedSizes }: Browsing): ReactElement | null {
   const { t } = useTranslation('browse');
-  // A chosen child's own chip already stands for the size.
-  const chosen = chosenFilters(chosenChild(choices, savedSizes) ? { ...choices, size: [] } : choices);
+  // A child's own chip, or "My sizes", already stands for the sizes.
+  const sizesShown = chosenChild(choices, savedSizes) ?? allChildrenChosen(choices, savedSizes);
+  const chosen = chosenFilters(sizesShown ? { ...choices, size: [] } : choices);
   if (chosen.length === 0) return null;
 
   return (

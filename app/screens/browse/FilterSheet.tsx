@@ -15,7 +15,9 @@ import type { Browsing } from './useBrowsing';
 import { PriceOptions } from './PriceOptions';
 import { SizeOptions } from './SizeOptions';
 
-const FIXED_OPTIONS: Partial<Record<FilterName, () => { value: string; label: string; hint?: string }[]>> = {
+type FixedFilter = 'condition' | 'shoe_type' | 'width';
+
+const FIXED_OPTIONS: Record<FixedFilter, () => { value: string; label: string; hint?: string }[]> = {
   condition: () => CONDITIONS.map(value => ({ value, label: conditionName(value), hint: conditionMeaning(value) })),
   shoe_type: () => SHOE_TYPES.map(value => ({ value, label: shoeTypeName(value) })),
   width: () => WIDTHS.map(value => ({ value, label: widthName(value) })),
@@ -56,7 +58,7 @@ export function FilterSheet({ filter, group, onClose, ...browsing }: FilterSheet
     >
       {filter === 'size' && (
         <ScrollView keyboardShouldPersistTaps="handled">
-          <SizeOptions {...browsing} firstOpen={group} />
+          <SizeOptions {...browsing} group={group} />
         </ScrollView>
       )}
       {filter === 'brand' && <BrandOptions {...browsing} />}
@@ -66,12 +68,12 @@ export function FilterSheet({ filter, group, onClose, ...browsing }: FilterSheet
   );
 }
 
-function FixedOptions({ filter, choices, change, results }: Browsing & { filter: 'condition' | 'shoe_type' | 'width' }): ReactElement {
+function FixedOptions({ filter, choices, change, results }: Browsing & { filter: FixedFilter }): ReactElement {
   const chosen: string[] = choices[filter];
   const counts: Partial<Record<string, number>> | undefined = results.counts?.[filter];
   return (
     <View>
-      {FIXED_OPTIONS[filter]?.().map(({ value, ...words }) => (
+      {FIXED_OPTIONS[filter]().map(({ value, ...words }) => (
         <OptionRow
           key={value}
           role="checkbox"

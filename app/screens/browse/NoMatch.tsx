@@ -12,7 +12,7 @@ import { useAlertFor } from '../../hooks/useSizeAlerts';
 import { covers, wishesOf } from '../../utils/alertWishes';
 import { NO_FILTERS } from '../../utils/choices';
 import { wayOutLabel } from '../../utils/choiceWords';
-import { fitLabel } from '../../utils/pairWords';
+import { fitPhrase } from '../../utils/pairWords';
 import { showToast } from '../../utils/toast';
 import { SavedSizeSheet } from '../sizes/SavedSizeSheet';
 import type { Browsing } from './useBrowsing';
@@ -27,8 +27,8 @@ export function NoMatch({ choices, change, results, savedSizes }: Browsing): Rea
   if (results.outdated) return <Loading />;
 
   const { wishes, width, brand } = wishesOf(choices, results.understood);
-  const alerted = wishes.length > 0 && wishes.every(wish => savedSizes.some(alert => alert.enabled && covers(alert, wish)));
-  const sizes = wishes.map(wish => fitLabel(wish).replace(' ·', '').toLowerCase()).join(t('empty.or'));
+  const alerted = wishes.length > 0 && wishes.every(wish => savedSizes?.some(alert => alert.enabled && covers(alert, wish)));
+  const sizes = wishes.map(fitPhrase).join(t('empty.or'));
   const confirm = (): void => showToast({ tone: 'success', message: t('empty.alertSet') });
 
   const action: ButtonProps = alerted

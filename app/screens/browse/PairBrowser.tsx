@@ -49,7 +49,7 @@ export function PairBrowser({ browsing, header, lead, onOpened }: PairBrowserPro
           <Text variant="heading" role="heading" aria-level={2} style={styles.ladderTitle}>
             {t('shopBySize')}
           </Text>
-          <SizeOptions {...browsing} firstOpen={browsing.choices.size.length === 0 ? 'toddler' : undefined} />
+          <SizeOptions {...browsing} />
         </ScrollView>
       )}
       <View style={styles.results}>

@@ -9,10 +9,11 @@ export interface Browsing {
   choices: Choices;
   change: ChangeChoices;
   results: PairResults;
-  savedSizes: SizeAlert[];
+  /** Undefined until they are known. */
+  savedSizes: SizeAlert[] | undefined;
 }
 
 export function useBrowsing(): Browsing {
   const [choices, change] = useChoices();
-  return { choices, change, results: usePairResults(choices), savedSizes: useSizeAlerts().data ?? [] };
+  return { choices, change, results: usePairResults(choices), savedSizes: useSizeAlerts().data };
 }

@@ -1,17 +1,18 @@
 import type { SizeAlert } from '@outgrown/rules/api/alerts';
-import { ALERT_WIDTHS } from '@outgrown/rules/listing';
+import { WIDTHS } from '@outgrown/rules/listing';
 import type { Size } from '@outgrown/rules/sizes';
 import { childLabelProblem } from '@outgrown/rules/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandPicker } from '../../components/BrandPicker';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { ChipChoice } from '../../components/ChipChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { SizePicker } from '../../components/SizePicker';
 import { TextField } from '../../components/TextField';
 import { useSaveSizeAlert } from '../../hooks/useSizeAlerts';
 import { widthName } from '../../utils/pairWords';
+
+const WIDTH_CHOICES = ['any', ...WIDTHS] as const;
 
 interface SavedSizeSheetProps {
   /** What the form starts with: a saved size to edit, or any fields of a new one. */
@@ -69,13 +70,13 @@ export function SavedSizeSheet({ start, onClose, onSaved }: SavedSizeSheetProps)
         onChangeText={label => change({ label })}
       />
       <SizePicker value={draft.size} onChange={size => change({ size })} error={submitted && !draft.size ? t('form.sizeMissing') : null} />
-      <Field label={t('form.width')}>
-        <ChipRow role="radiogroup" aria-label={t('form.width')}>
-          {[...ALERT_WIDTHS].sort().map(width => (
-            <Chip key={width} role="radio" label={widthName(width)} selected={width === draft.width} onPress={() => change({ width })} />
-          ))}
-        </ChipRow>
-      </Field>
+      <ChipChoice
+        label={t('form.width')}
+        options={WIDTH_CHOICES}
+        nameOf={widthName}
+        value={draft.width}
+        onChange={width => change({ width })}
+      />
       <BrandPicker label={t('form.brand')} optional value={draft.brand} onChange={brand => change({ brand })} />
     </FormSheet>
   );
