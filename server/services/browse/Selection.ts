@@ -16,6 +16,8 @@ export const MISS = { size: 1, width: 2, condition: 4, shoe_type: 8, search: 16 
 export interface Selection {
   /** By shelf; 0 where the shelf is wanted. */
   misses: Uint8Array;
+  /** The lists of the sizes and widths that are wanted. */
+  fits: SortedEntries[];
   /** Undefined when any brand will do. */
   brands: Brand[] | undefined;
   /** By brand number; 1 where the brand is wanted. */
@@ -48,14 +50,13 @@ function fitMisses({ size, width: chosenWidths }: PairFilters, search: Search | 
   });
 }
 
-function shelfMisses(filters: PairFilters, search: Search | undefined): Uint8Array {
+function shelfMisses(filters: PairFilters, byFit: number[]): Uint8Array {
   const kindMisses: number[] = [];
   for (const condition of CONDITIONS) {
     const missed = excludes(filters.condition, condition) ? MISS.condition : 0;
     for (const type of SHOE_TYPES) kindMisses.push(missed | (excludes(filters.shoe_type, type) ? MISS.shoe_type : 0));
   }
   const misses = new Uint8Array(fits * kinds);
-  const byFit = fitMisses(filters, search);
   for (let fit = 0; fit < fits; fit++) {
     const missed = byFit[fit]!;
     // Most fits miss the same filters, and so have the same row.
@@ -71,19 +72,14 @@ export function select(index: PairIndex, filters: PairFilters, search?: Search):
   const brands = filters.brand?.length ? [...new Set(filters.brand.flatMap(typed => index.brands.find(typed) ?? []))] : undefined;
   const wantedBrands = new Uint8Array(index.brands.all.length).fill(brands ? 0 : 1);
   for (const { number } of brands ?? []) wantedBrands[number] = 1;
+  const byFit = fitMisses(filters, search);
   return {
-    misses: shelfMisses(filters, search),
+    misses: shelfMisses(filters, byFit),
+    fits: index.fits.filter((_list, fit) => byFit[fit] === 0),
     brands,
     wantedBrands,
     leastPrice: Math.max(filters.min_price_cents ?? 0, search?.leastPrice ?? 0, PRICE_CENTS.least),
     mostPrice: Math.min(filters.max_price_cents ?? Infinity, search?.mostPrice ?? Infinity, PRICE_CENTS.most),
     text: search?.text,
   };
-}
-
-/** Those that are wanted and not empty. */
-export function wantedShelves({ shelves, shelfSizes }: PairIndex, { misses }: Selection): SortedEntries[] {
-  const wanted: SortedEntries[] = [];
-  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0 && shelfSizes[shelf] !== 0) wanted.push(shelves[shelf]!);
-  return wanted;
 }

@@ -3,7 +3,7 @@ import { SHIPPING_CENTS } from '@outgrown/rules/listing';
 import type { PairIndex, Standing } from './pairIndex/PairIndex';
 import { SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
 import type { Block, Place } from './pairIndex/SortedEntries';
-import { wantedShelves, type Selection } from './Selection';
+import type { Selection } from './Selection';
 
 export interface Stretch {
   sort: Sort;
@@ -41,31 +41,36 @@ function gather(
   }
 }
 
+function onShelves(shelfSizes: Int32Array, misses: Uint8Array): number {
+  let count = 0;
+  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) count += shelfSizes[shelf]!;
+  return count;
+}
+
 /**
- * Every wanted pair if they are few, read from whichever are fewest: the pairs of their shelves, of their brands or with their words.
+ * Every wanted pair if they are few, read from whichever are fewest: the pairs of their sizes, of their brands or with their words.
  * The rarer they are, the longer a scan takes to fill a page, and the quicker it is to collect and sort them all.
  */
 function gatherFew(index: PairIndex, selection: Selection, counted: number | undefined): number[] | undefined {
-  const { misses, brands, text } = selection;
+  const { misses, fits, brands, text } = selection;
   const { shelfSizes, tags } = index;
   const all = index.byTime.length;
   const few = Math.sqrt(all) / 3;
   if (counted !== undefined && counted >= few) return undefined;
-  let onShelves = 0;
-  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) onShelves += shelfSizes[shelf]!;
+  const inFits = fits.reduce((sum, { length }) => sum + length, 0);
   const inBrands = brands?.reduce((sum, { byPrice }) => sum + byPrice.length, 0) ?? all;
   const withWords = text?.size() ?? all;
-  if (counted === undefined && onShelves * (inBrands / all) * (withWords / all) >= few) return undefined;
+  if (counted === undefined && onShelves(shelfSizes, misses) * (inBrands / all) * (withWords / all) >= few) return undefined;
 
   // Without a count that was a guess, so give up if it proves far too low.
   const total = counted ?? Math.ceil(few * 3);
   const found: number[] = [];
-  if (text && withWords * LISTING_COST < Math.min(onShelves, inBrands)) {
+  if (text && withWords * LISTING_COST < Math.min(inFits, inBrands)) {
     const slots = text.array();
     const run = { slots: new Uint32Array(slots), tags: new Uint32Array(slots.map(slot => tags[slot]!)), length: slots.length };
     gather(index, selection, { keys: run.slots, ...run }, 0, 1, found, total);
   } else {
-    for (const { blocks } of brands && inBrands < onShelves ? brands.map(brand => brand.byPrice) : wantedShelves(index, selection)) {
+    for (const { blocks } of brands && inBrands < inFits ? brands.map(brand => brand.byPrice) : fits) {
       for (const block of blocks) if (found.length < total) gather(index, selection, block, 0, 1, found, total);
     }
   }

@@ -1,8 +1,8 @@
 import { CONDITIONS, PRICE_CENTS, SHOE_TYPES, WIDTHS } from '@outgrown/rules/listing';
 import { LADDER } from '@outgrown/rules/sizes';
 import type { PairIndex } from './pairIndex/PairIndex';
-import { BRAND_MASK, FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
-import { MISS, wantedShelves, type Selection } from './Selection';
+import { FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
+import { MISS, type Selection } from './Selection';
 
 /** Each count is at its value's place in the ladder, the brand table or the rules' list. */
 export interface Tally {
@@ -15,7 +15,7 @@ export interface Tally {
 }
 
 // Run from source, an import is read through a getter, which is too slow for these loops.
-const [fits, kinds, shelfBits, shelfMask, brandMask] = [FITS, KINDS, SHELF_BITS, SHELF_MASK, BRAND_MASK];
+const [fits, kinds, shelfBits, shelfMask] = [FITS, KINDS, SHELF_BITS, SHELF_MASK];
 const { least: lowestPrice, most: highestPrice } = PRICE_CENTS;
 
 /** A count begins and ends within one call, so all can share this. */
@@ -44,23 +44,28 @@ function countMatches(
   }
 }
 
-function countShelves({ shelves, shelfSizes }: PairIndex, selection: Selection, perShelf: Int32Array): void {
-  const { brands, misses, leastPrice, mostPrice } = selection;
-  if (brands) return brands.forEach(({ byPrice }) => byPrice.tallyBetween(leastPrice, mostPrice, perShelf, 0, shelfMask));
-  if (anyPrice(selection)) return perShelf.set(shelfSizes);
-  for (let shelf = 0; shelf < misses.length; shelf++) {
-    // A shelf that misses two filters is in no count.
-    const counted = (misses[shelf]! & (misses[shelf]! - 1)) === 0 && shelfSizes[shelf] !== 0;
-    if (counted) perShelf[shelf] = shelves[shelf]!.countBetween(leastPrice, mostPrice);
-  }
+function addByShelf(perShelf: Int32Array, tags: Uint32Array, from: number, to: number): void {
+  const mask = shelfMask;
+  for (let at = from; at < to; at++) perShelf[tags[at]! & mask]!++;
+}
+
+function addByBrand(perBrand: Int32Array, misses: Uint8Array, tags: Uint32Array, from: number, to: number): void {
+  const [mask, bits] = [shelfMask, shelfBits];
+  // The sum is one for no misses and zero for any, without a branch that the processor would often guess wrong.
+  for (let at = from; at < to; at++) perBrand[tags[at]! >>> bits]! += (misses[tags[at]! & mask]! - 1) >>> 31;
+}
+
+function countShelves(index: PairIndex, selection: Selection, perShelf: Int32Array): void {
+  const { brands, leastPrice, mostPrice } = selection;
+  if (!brands && anyPrice(selection)) return perShelf.set(index.shelfSizes);
+  for (const list of brands?.map(brand => brand.byPrice) ?? index.fits)
+    list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByShelf(perShelf, tags, from, to));
 }
 
 function countBrands(index: PairIndex, selection: Selection, perBrand: Int32Array): void {
   const { misses, leastPrice, mostPrice } = selection;
   if (misses.some(missed => missed !== 0)) {
-    // Most shelves are short, so looking up a range that is not there would be much of the work.
-    const [least, most] = anyPrice(selection) ? [0, Infinity] : [leastPrice, mostPrice];
-    for (const shelf of wantedShelves(index, selection)) shelf.tallyBetween(least, most, perBrand, shelfBits, brandMask);
+    for (const list of selection.fits) list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByBrand(perBrand, misses, tags, from, to));
   } else for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
 }
 

@@ -3,7 +3,7 @@ import { BrandTable } from './BrandTable';
 import { cardJson, storedCard, storedId, storedTitle } from './cardText';
 import { grown } from './grown';
 import { pairWords } from './pairWords';
-import { SHELF_BITS, SHELF_MASK, shelfOf, SHELVES } from './shelves';
+import { FITS, KINDS, SHELF_BITS, SHELF_MASK, shelfOf, SHELVES } from './shelves';
 import { SortedEntries, type Place, type Precedes } from './SortedEntries';
 import { TextArena } from './TextArena';
 import { Vocabulary } from './Vocabulary';
@@ -28,9 +28,8 @@ export class PairIndex {
   readonly byTime = new SortedEntries();
   /** Cheapest with shipping first, and newest first at one total. */
   readonly byTotal = new SortedEntries();
-  /** Each shelf's pairs by price. */
-  readonly shelves = SHELVES.map(() => new SortedEntries());
-  /** The same lists' lengths, side by side, where a count can read them all at once. */
+  /** Each fit's pairs by price. A list for each shelf would be slower: most are so short that reaching one costs more than reading it. */
+  readonly fits = Array.from({ length: FITS }, () => new SortedEntries());
   readonly shelfSizes = new Int32Array(SHELVES.length);
   readonly brands = new BrandTable();
   readonly vocabulary = new Vocabulary();
@@ -119,7 +118,7 @@ export class PairIndex {
       this.idEntry(standing.id),
       this.sortEntry(this.byTime, standing, false),
       this.sortEntry(this.byTotal, standing, false),
-      [this.shelves[tag & SHELF_MASK]!, price, bySlot],
+      [this.fits[Math.floor((tag & SHELF_MASK) / KINDS)]!, price, bySlot],
       [this.brands.all[tag >>> SHELF_BITS]!.byPrice, price, bySlot],
     ];
   }

@@ -100,18 +100,14 @@ export class SortedEntries {
     return count;
   }
 
-  /** For each entry with a key from `least` to `most`, adds one to `counts` at `(tag >>> shift) & mask`. */
-  tallyBetween(least: number, most: number, counts: Int32Array, shift: number, mask: number): void {
-    for (const block of this.blocks) {
-      const { tags } = block;
-      for (let at = countBelow(block, least), end = countBelow(block, most + 1); at < end; at++) counts[(tags[at]! >>> shift) & mask]!++;
-    }
+  /** Gives `read` the tags of the entries with a key from `least` to `most`, a block at a time. */
+  readBetween(least: number, most: number, read: (tags: Uint32Array, from: number, to: number) => void): void {
+    for (const block of this.blocks) read(block.tags, countBelow(block, least), countBelow(block, most + 1));
   }
 }
 
 function countBelow({ keys, length }: Block, key: number): number {
-  if (key === Infinity) return length;
-  if (key === 0 || keys[0]! >= key) return 0;
+  if (keys[0]! >= key) return 0;
   if (keys[length - 1]! < key) return length;
   let count = 1;
   for (let end = length - 1; count < end;) {
