@@ -2,7 +2,7 @@ import { createContext, useContext, type PropsWithChildren, type ReactElement } 
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { InFront } from '../contexts/inFront';
-import { OverlayFocus } from './OverlayFocus';
+import { FocusReturn } from './FocusReturn';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -30,7 +30,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
   // When two modals close together, iOS dismisses only the upper one, and the lower stays to swallow every touch.
   if (stacked && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
-    <OverlayFocus>
+    <FocusReturn>
       <Modal
         transparent
         statusBarTranslucent
@@ -41,6 +41,6 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
       >
         {content}
       </Modal>
-    </OverlayFocus>
+    </FocusReturn>
   );
 }

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset, useLayout } from '../contexts/layout';
-import { useOnline } from '../contexts/online';
+import { usePullToRefresh } from '../contexts/pullToRefresh';
 import type { Paged } from '../utils/loadable';
 import { size, space } from '../utils/theme';
 import { Banner } from './Banner';
@@ -31,16 +31,11 @@ const NEWEST_IN_VIEW = { disabled: true };
 export function PagedList<Item extends object>({ query, renderItem, empty, bare, grid, ...list }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { width } = useLayout();
-  const online = useOnline();
   const paddingBottom = useBottomInset() + space.md;
-  const [pulled, setPulled] = useState(false);
+  const pull = usePullToRefresh(query.refetch);
   const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
   const readable = { paddingTop: space.md, paddingHorizontal: space.md + Math.max(0, (width - size.readable) / 2) };
 
-  const refresh = (): void => {
-    setPulled(true);
-    void query.refetch().finally(() => setPulled(false));
-  };
   const retryMore = [{ label: t('retry'), onPress: query.loadMore }];
   const failure = query.moreFailed ? (
     <Banner tone="error" message={t('errors.moreFailed')} actions={retryMore} style={styles.more} />
@@ -54,8 +49,7 @@ export function PagedList<Item extends object>({ query, renderItem, empty, bare,
     ListFooterComponent: query.loadingMore ? <Loading /> : failure,
     onEndReached: query.loadMore,
     onEndReachedThreshold: 1,
-    refreshing: pulled && online,
-    onRefresh: refresh,
+    ...pull,
     keyboardShouldPersistTaps: 'handled' as const,
     // A browser would take any scroll for a drag, even the one back to the top as a search is typed.
     keyboardDismissMode: Platform.OS === 'web' ? undefined : ('on-drag' as const),

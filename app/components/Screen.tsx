@@ -1,8 +1,8 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../contexts/layout';
-import { useOnline } from '../contexts/online';
+import { usePullToRefresh } from '../contexts/pullToRefresh';
 import { makeStyles } from '../contexts/theme';
 import { space } from '../utils/theme';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -26,13 +26,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const online = useOnline();
-  const [pulled, setPulled] = useState(false);
-
-  const refresh = (): void => {
-    setPulled(true);
-    void onRefresh?.().finally(() => setPulled(false));
-  };
+  const pull = usePullToRefresh(onRefresh);
 
   const body = (cramped: boolean): ReactElement => {
     const pinned = !!footer && !(cramped && scroll);
@@ -44,7 +38,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
-              refreshControl={onRefresh && <RefreshControl refreshing={pulled && online} onRefresh={refresh} />}
+              refreshControl={onRefresh && <RefreshControl {...pull} />}
               contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (pinned ? 0 : bottom) }, contentStyle]}
             >
               {children}

@@ -10,12 +10,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 
 /** The base of every control: a role, a 44-point target and a pressed state. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: TappableProps): ReactElement {
-  // react-native-web answers the space bar for buttons only.
-  const spaceBar = Platform.OS === 'web' &&
+  // react-native-web answers the space bar for buttons only, and leaves Enter on a link to an address that these links lack.
+  const keys = Platform.OS === 'web' &&
     role !== 'button' &&
     !rest.disabled && {
       onKeyDown: (event: KeyboardEvent): void => {
-        if (event.key !== ' ') return;
+        if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
         event.preventDefault();
         onPress?.();
       },
@@ -26,7 +26,7 @@ export function Tappable({ role = 'button', onPress, style, ...rest }: TappableP
       role={role}
       onPress={onPress && (() => onPress())}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...spaceBar}
+      {...keys}
       {...rest}
     />
   );

@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../contexts/theme';
 import { LARGEST_TEXT, textSize } from '../utils/textSize';
 import { Field, type FieldProps } from './Field';
@@ -32,6 +32,8 @@ export function TextField({ label, hint, error, style, prefix, onFocus, onBlur, 
           maxFontSizeMultiplier={LARGEST_TEXT}
           // iOS brings a field clear of the keyboard only if it does not scroll itself. It grows instead.
           scrollEnabled={false}
+          // In a browser Enter would drop the focus, just as an error asks for a correction.
+          {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
           onFocus={event => {

@@ -14,7 +14,7 @@ import { Text } from './Text';
 function ToastCard({ title, message, tone = 'info', onPress }: ToastNews): ReactElement {
   const styles = useStyles();
   const { ink } = useTheme().tones[tone];
-  useAnnouncement(message);
+  useAnnouncement(title ? `${title}. ${message}` : message);
 
   const press = (): void => {
     hideToast();

@@ -10,7 +10,7 @@ import { laterScreen, loadLater } from './lazyScreen';
 import { CoveredScreens } from './CoveredScreens';
 import { links } from './links';
 import type { StackRoutes } from './routes';
-import { screenLayout } from './screenLayout';
+import { stackLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -64,7 +64,7 @@ export function Marketplace(): ReactElement {
     >
       <CoveredScreens />
       <Stack.Navigator
-        screenLayout={screenLayout}
+        screenLayout={stackLayout}
         screenOptions={({ route }) =>
           route.name === 'Tabs' ? { headerShown: false } : { title: t(`screens.${route.name}`), header: stackHeader }
         }

@@ -6,7 +6,7 @@ import { AboveTabBar } from '../contexts/layout';
 import { HomeScreen } from '../screens/HomeScreen';
 import { laterScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
-import { screenLayout } from './screenLayout';
+import { tabLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +30,7 @@ export function Tabs(): ReactElement {
     <AboveTabBar value>
       <Tab.Navigator
         tabBar={tabBar}
-        screenLayout={screenLayout}
+        screenLayout={tabLayout}
         screenOptions={({ route }) => ({ title: t(`screens.${route.name}`), header })}
       >
         <Tab.Screen name="Home" component={HomeScreen} options={OWN_HEADER} />

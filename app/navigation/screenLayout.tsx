@@ -1,8 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { FocusReturn } from '../components/FocusReturn';
 import { InFront } from '../contexts/inFront';
 
-const Frame = ({ children }: PropsWithChildren): ReactElement => <InFront value={useIsFocused()}>{children}</InFront>;
+function Frame({ stacked, children }: PropsWithChildren<{ stacked?: boolean }>): ReactElement {
+  const inFront = useIsFocused();
+  return (
+    <InFront value={inFront}>
+      {children}
+      {stacked && !inFront && <FocusReturn />}
+    </InFront>
+  );
+}
 
-/** What both navigators put around each screen. */
-export const screenLayout = ({ children }: PropsWithChildren): ReactElement => <Frame>{children}</Frame>;
+export const tabLayout = ({ children }: PropsWithChildren): ReactElement => <Frame>{children}</Frame>;
+
+/** After Back, the keyboard carries on from the control that opened the screen. */
+export const stackLayout = ({ children }: PropsWithChildren): ReactElement => <Frame stacked>{children}</Frame>;

@@ -87,7 +87,6 @@ export const type = {
 
 const shadow = {
   low: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
-  medium: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.18)' },
   high: { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.28)' },
 } as const;
 

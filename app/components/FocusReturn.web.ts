@@ -1,10 +1,10 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 /**
- * react-native-web leaves an overlay that lies under another open to screen readers,
- * and cannot return the focus from one whose field took it with `autoFocus`.
+ * On unmounting, gives the focus back to where it was on mounting. Until then, a sheet that was open is inert.
+ * react-native-web leaves such a sheet open to screen readers, and loses the opener of one with an `autoFocus` field.
  */
-export function OverlayFocus({ children }: PropsWithChildren): ReactNode {
+export function FocusReturn({ children }: PropsWithChildren): ReactNode {
   const [{ opener, under }] = useState(() => ({
     opener: document.activeElement as HTMLElement | null,
     under: document.querySelector('[role=dialog]')?.closest('body > *'),
