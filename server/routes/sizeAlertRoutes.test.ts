@@ -54,7 +54,7 @@ describe('matching', () => {
     const pair = await listPair(server, bob, BIG_4);
     const pushed = await live.next('notification');
     expect(pushed).toMatchObject({ kind: 'size_match', target_id: pair.id, read: false, title: 'New in big kid 4' });
-    expect(await matchesOf(ann, pair.id)).toEqual([pushed]);
+    expect(await matchesOf(ann, pair.id)).toEqual([{ ...pushed, cover_id: pair.cover_id }]);
     expect(await matchesOf(bob, pair.id)).toEqual([]);
     expect(JSON.stringify([pushed, server.logs])).not.toContain('Matilda');
   });
