@@ -43,7 +43,7 @@ export class AttemptRepository {
   /** Takes due attempts and books their next check: the older the later, but within a minute while one holds a pair. */
   takeDue(dueBy: Date, now: Date, limit: number): Promise<Attempt[]> {
     const at = sql`${now.toISOString()}::timestamptz`;
-    const longest = sql`case ${attempts.status} when 'live' then interval '1 minute' else interval '6 hours' end`;
+    const longest = sql`case ${attempts.status} when 'live' then interval '1 minute' else interval '7 days' end`;
     const due = this.database.sql
       .select({ id: attempts.id })
       .from(attempts)

@@ -207,18 +207,20 @@ describe('a provider that does not answer', () => {
     expect(await charges()).toEqual(charged(2600));
   });
 
-  test('has a late charge refunded, once the pair and the credit have been let go', async () => {
+  test.each([0, 10])('has a charge refunded that comes %i days after the pair and the credit were let go', async days => {
     await giveCredit(1000);
     await payInVain('late');
     await passAfter({ seconds: 5 });
     expect([await pairStatus(), await credit()]).toEqual(['reserved', 0]);
     await passAfter({ seconds: 20 });
     expect([await pairStatus(), await credit(), (await result()).status]).toEqual(['active', 1000, 'failed']);
+    await passAfter({ days });
     await buyPair(server, bob, pair);
     await provider.deliverLate();
-    await passAfter({ days: 1 });
+    await passAfter({ days: 1 + days / 4 });
     expect(await charges()).toEqual([...charged(2600, true), ...charged(3600)]);
-    expect((await ann.get('/notifications')).items[0].title).toBe('We’re refunding $26');
+    const told = { title: 'We’re refunding $26', kind: 'order', target_type: 'listing', target_id: pair };
+    expect((await ann.get('/notifications')).items[0]).toMatchObject(told);
   });
 
   test('holds the pair for an hour while it is undecided', async () => {

@@ -143,7 +143,9 @@ describe.each([
     expect(await stateOf(anns)).toBe('expired: unpaid');
     expect(await titles(ann)).toEqual(['Your hold ended', 'Your hold ends soon', 'Your $30 offer was accepted']);
     expect(await titles(bob)).toEqual(['A pair you wanted is available again', 'Your offer ended']);
-    expect(await titles(saver)).toEqual(['A pair you wanted is available again']);
+    expect((await saver.get('/notifications')).items).toMatchObject([
+      { title: 'A pair you wanted is available again', kind: 'offer', target_type: 'listing', target_id: pair },
+    ]);
   });
 
   test('an unanswered offer cannot be accepted after 24 hours', async () => {

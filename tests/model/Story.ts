@@ -4,7 +4,7 @@ import type { Answer } from '../support/callApi';
 import { SHIPMENT, type Trader } from '../support/market';
 import type { ShakyProvider } from '../support/ShakyProvider';
 import type { TestServer } from '../support/TestServer';
-import { DAY, HOUR, MarketModel, moverOf, movesFrom, type Offer, type OrderMove, type Pair } from './MarketModel';
+import { DAY, MarketModel, moverOf, movesFrom, type Offer, type OrderMove, type Pair } from './MarketModel';
 import type { Step } from './steps';
 
 type StepOf<K> = Extract<Step, { do: K }>;
@@ -53,6 +53,7 @@ export class Story {
   /** With no one acting, every hold clears, every order ends or reaches support, and every cent goes where it is owed. */
   async fallSilent() {
     for (const who of this.people.keys()) await this.addPayoutAccount({ who });
+    await this.lateChargesArrive();
     for (const span of [0, 15 * DAY, 15 * DAY]) {
       await this.wait({ span });
       await this.play({ do: 'pass', crash: false, provider: 'up' });
@@ -167,8 +168,6 @@ export class Story {
   }
 
   async wait({ span }: { span: number }) {
-    // The server stops watching for a late charge after a week, and no provider is that late.
-    if (span > HOUR) await this.lateChargesArrive();
     this.server.clock.set((this.model.now += span));
     this.model.expireOffers();
     this.jumped = true;

@@ -22,7 +22,7 @@ export const paymentAttempts = pgTable(
     message: text(),
     /** When the charge was last sent to the provider. */
     tried_at: instant().notNull(),
-    /** When to ask the provider next. An abandoned attempt is watched for a while too. */
+    /** When to ask the provider next. An abandoned attempt is watched too. */
     check_at: instant(),
     created_at: instant().notNull(),
   },

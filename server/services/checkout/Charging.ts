@@ -11,8 +11,6 @@ import type { AttemptOutcomes } from './AttemptOutcomes';
 
 /** How long an attempt holds the pair while the provider has no record of it, or has not decided. */
 const HOLD_MS = { unknown: 2 * PROVIDER_SECONDS * 1000, pending: 3_600_000 };
-/** How long after that the provider is still asked whether a charge turned up. */
-const WATCH_MS = 7 * 86_400_000;
 
 const UNREACHABLE = Symbol('unreachable');
 
@@ -70,7 +68,7 @@ export class Charging {
         if (waited >= HOLD_MS[intent ? 'pending' : 'unknown']) return this.outcomes.abandon(listing, attempt);
       } else if (attempt.status === 'abandoned') {
         if (intent?.status === 'approved') return this.outcomes.refundLate(listing, attempt, intent.ref);
-        if (intent?.status === 'declined' || (!intent && waited >= WATCH_MS)) return this.attempts.change(attempt, { check_at: null });
+        if (intent?.status === 'declined') return this.attempts.change(attempt, { check_at: null });
       }
       return attempt;
     });
