@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 
 const never = new Promise<never>(() => undefined);
+const PING_EVERY_MS = 5000;
 
 /**
  * The pool as Socket.IO's adapter may use it. The adapter never gives back a connection that broke, nor one that arrives
@@ -25,8 +26,13 @@ export class ListeningPool {
   private async lend(): Promise<PoolClient> {
     const client = await (this.closed ? never : this.pool.connect()).catch(error => (this.closed ? never : Promise.reject(error)));
     const { release } = client;
-    // Destroyed and not reused, since it is still listening.
-    const giveBack = (): void => void (this.lent.delete(giveBack) && release(true));
+    // A listener sends nothing, so it would never learn that its network went silent. A ping that times out ends it.
+    const pings = setInterval(() => client.query('select').catch(() => undefined), PING_EVERY_MS);
+    const giveBack = (): void => {
+      clearInterval(pings);
+      // Destroyed and not reused, since it is still listening.
+      if (this.lent.delete(giveBack)) release(true);
+    };
     this.lent.add(giveBack);
     client.release = giveBack;
     client.once('end', giveBack);
