@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from '@outgrown/rules/limits';
-import { addAccountRoutes } from '../routes/accountRouteList';
-import { addBrowseRoutes } from '../routes/browseRouteList';
-import { addDealRoutes } from '../routes/dealRouteList';
-import { addHealthRoutes } from '../routes/healthRoutes';
-import { addOrderRoutes } from '../routes/orderRouteList';
+import { addAllRoutes } from '../routes/addAllRoutes';
 import { notFound } from '../utils/Refusal';
 import type { Services } from '../wiring/wireServices';
 import type { Api } from './Api';
@@ -58,11 +54,7 @@ export async function buildApi(services: Services): Promise<Api> {
   watchRequests(api, services.metrics);
   await describeRoutes(api);
 
-  addHealthRoutes(api, services);
-  await addAccountRoutes(api, services);
-  await addBrowseRoutes(api, services);
-  await addDealRoutes(api, services);
-  await addOrderRoutes(api, services);
+  await addAllRoutes(api, services);
   await serveWebApp(api);
   return api;
 }

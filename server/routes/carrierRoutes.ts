@@ -11,7 +11,7 @@ function readJson(bytes: Buffer): unknown {
   }
 }
 
-/** Give it a scope of its own: the signature covers the exact bytes, so nothing there is parsed until they are checked. */
+/** The signature covers the exact bytes, so nothing here is parsed until they are checked. */
 export function addCarrierRoutes(scope: Api, { carrierUpdates }: Services): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));

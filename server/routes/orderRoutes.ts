@@ -12,7 +12,7 @@ const PLAIN_ACTIONS = [
   ['cancel', 'As the seller, cancel an order that has not shipped and refund the buyer'],
 ] as const;
 
-export function addOrderDeskRoutes(api: Api, { orderDesk }: Services): void {
+export function addOrderRoutes(api: Api, { orderDesk }: Services): void {
   api.get(
     '/orders',
     { schema: { summary: 'My orders, newest first', querystring: orderQuery, response: { 200: pageOf(orderSummary) } } },

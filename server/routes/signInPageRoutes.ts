@@ -90,14 +90,12 @@ function addPages(api: Api, { signIn, credentials, passwordReset }: Services): v
   });
 }
 
-export async function addSignInPageRoutes(api: Api, services: Services): Promise<void> {
-  await api.register(async (scope: Api) => {
-    await scope.register(formbody);
-    scope.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
-    scope.setErrorHandler((error, _request, reply) => {
-      if (!(error instanceof Refusal)) throw error;
-      return show(reply, pages.refusalPage(error), error.status);
-    });
-    addPages(scope, services);
+export async function addSignInPageRoutes(scope: Api, services: Services): Promise<void> {
+  await scope.register(formbody);
+  scope.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  scope.setErrorHandler((error, _request, reply) => {
+    if (!(error instanceof Refusal)) throw error;
+    return show(reply, pages.refusalPage(error), error.status);
   });
+  addPages(scope, services);
 }

@@ -5,7 +5,7 @@ import type { Services } from '../wiring/wireServices';
 
 const oneClaim = { params: idParams, response: { 200: supportClaim } };
 
-/** Give it a scope of its own: its hook guards every route in that scope. */
+/** The hook guards every route here. */
 export function addSupportRoutes(scope: Api, { agents, claimReview }: Services): void {
   scope.addHook('preValidation', request => agents.admit(request.userId));
 

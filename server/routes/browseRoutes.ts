@@ -2,7 +2,7 @@ import { browsePage, browseQuery, priceGuide, priceGuideQuery } from '@outgrown/
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
-export async function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Services): Promise<void> {
+export function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Services): void {
   api.get(
     '/listings',
     { schema: { summary: 'Pairs on sale, filtered and searched, with counts', querystring: browseQuery, response: { 200: browsePage } } },
