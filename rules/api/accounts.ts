@@ -33,10 +33,11 @@ export const postalAddress = z.object({
   postal_code: z.string(),
   country: z.string(),
 });
-export const address = postalAddress.extend({ id, is_default: z.boolean() });
+export const address = postalAddress.extend({ id, user_id: id, is_default: z.boolean() });
+const addressFields = address.omit({ id: true, user_id: true });
 /** Shape only: `addressProblems` judges the whole address, after a change is merged in. */
-export const addressChange = address.omit({ id: true }).partial();
-export const newAddress = address.omit({ id: true }).partial({ line2: true, country: true, is_default: true });
+export const addressChange = addressFields.partial();
+export const newAddress = addressFields.partial({ line2: true, country: true, is_default: true });
 
 export type Me = z.input<typeof me>;
 export type MeChange = z.input<typeof meChange>;

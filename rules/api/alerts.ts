@@ -7,6 +7,7 @@ import { brand } from './listings';
 
 export const sizeAlert = z.object({
   id,
+  user_id: id,
   label: z.string().nullable(),
   ...sizeFields,
   width: z.enum(ALERT_WIDTHS),
@@ -15,7 +16,7 @@ export const sizeAlert = z.object({
 });
 
 /** A blank label or brand means none. */
-const alertFields = sizeAlert.omit({ id: true }).extend({
+const alertFields = sizeAlert.omit({ id: true, user_id: true }).extend({
   label: z.string().overwrite(tidy).superRefine(rule(childLabelProblem)).nullable(),
   brand: z.union([brand, z.string().trim().length(0)]).nullable(),
 });

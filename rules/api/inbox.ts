@@ -5,6 +5,7 @@ import { id, moment, pageOf } from './common';
 
 export const inboxItem = z.object({
   id,
+  user_id: id,
   kind: z.enum(NOTIFICATION_KINDS),
   target_id: id,
   /** What to open. News of an offer or a payment opens the listing if the reader has no offer or order to open. */

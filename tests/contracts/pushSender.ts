@@ -20,6 +20,7 @@ export function describePushSender(name: string, { sender, newDevice }: PushTria
     const item = { id: randomUUID(), kind: 'offer' as const, target_id: randomUUID(), title: 'New offer', body: '$20 for Blue sneakers' };
     await sender().send(userId, item.kind, item.target_id, {
       ...item,
+      user_id: userId,
       target_type: 'offer',
       read: false,
       created_at: new Date().toISOString(),
