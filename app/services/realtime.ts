@@ -8,8 +8,8 @@ import { serverUrl } from './serverUrl';
 import { currentSession } from './session';
 
 const { inbox, offers, orders, listing, quote, me, myListings, saves, payouts, browse } = queryKeys;
-const AFTER_OFFER = [offers, listing, quote, myListings];
-const AFTER_ORDER = [...AFTER_OFFER, orders, me, saves, payouts];
+const AFTER_OFFER = [offers, listing, quote, myListings, saves];
+const AFTER_ORDER = [...AFTER_OFFER, orders, me, payouts];
 const AFTER_NEWS = {
   size_match: [browse],
   price_change: [listing, quote, saves],

@@ -1,3 +1,4 @@
+import type { InboxItem } from '@outgrown/rules/api/inbox';
 import type { WebSocketRoute } from '@playwright/test';
 import { bodyOf } from '../support/callApi';
 import { buyPair, listPair, makeOffer } from '../support/deals';
@@ -35,6 +36,24 @@ test('the inbox counts what is unread, and each item opens what it is about', as
   await expect(unread).toHaveCount(0);
   await button(page, /Red boots/).click();
   await expect(page).toHaveURL(`/l/${boots.id}`);
+});
+
+test('looking at a negotiation or an order reads its items and no others, also those that come meanwhile', async ({ server, open }) => {
+  const { seller, buyer, pair } = await pairOnSale(server);
+  const unread = async () =>
+    bodyOf(await seller.call('GET', '/notifications'), 200).items.flatMap((item: InboxItem) => (item.read ? [] : [item.target_id]));
+  const order = await buyPair(server, buyer, (await listPair(server, seller)).id);
+  const offer = await makeOffer(server, buyer, pair.id, 2000);
+  const page = await open(seller, `/app/offers/${offer.id}`);
+  await expect.poll(unread).toEqual([order.id]);
+
+  const counter = bodyOf(await seller.call('POST', `/offers/${offer.id}/counter`, { amount_cents: 3800 }), 201);
+  bodyOf(await buyer.call('POST', `/offers/${counter.id}/counter`, { amount_cents: 2500 }), 201);
+  await expect(shown(page, 'You get $31 with shipping.')).toBeVisible();
+  await expect.poll(unread).toEqual([order.id]);
+
+  await page.goto(`/app/orders/${order.id}`);
+  await expect.poll(unread).toEqual([]);
 });
 
 test('the app catches up after a lost connection, and on a return to the foreground', async ({ server, open }) => {

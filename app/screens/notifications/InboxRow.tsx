@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
+import { Photo } from '../../components/Photo';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
@@ -24,8 +25,11 @@ export function InboxRow({ item, now, onPress }: { item: InboxItem; now: number;
 
   return (
     <Tappable aria-label={item.read ? spoken : t('unreadItem', { item: spoken })} onPress={onPress} style={styles.row}>
-      <View style={[styles.tile, !item.read && styles.unreadTile]}>
-        <Icon name={ICONS[item.kind]} size={20} color={item.read ? 'quiet' : 'primary'} />
+      <View style={styles.picture}>
+        <Photo id={item.cover_id} style={styles.photo} />
+        <View style={[styles.kind, !item.read && styles.unreadKind]}>
+          <Icon name={ICONS[item.kind]} size={14} color={item.read ? 'quiet' : 'onPrimary'} />
+        </View>
       </View>
       <View style={styles.words}>
         <Text bold={!item.read}>{item.title}</Text>
@@ -54,8 +58,19 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.card,
   },
-  tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.well },
-  unreadTile: { backgroundColor: colors.tint },
+  picture: { alignSelf: 'flex-start', marginTop: 2, marginRight: space.xs },
+  photo: { width: 52, height: 52, borderRadius: radius.md },
+  kind: {
+    position: 'absolute',
+    right: -space.sm,
+    bottom: -space.sm,
+    padding: space.xs,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  unreadKind: { backgroundColor: colors.primary },
   words: { flex: 1, gap: 2 },
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.pill, backgroundColor: colors.primary },
 }));
