@@ -2,12 +2,16 @@ import type { Ruling, SupportClaim } from '@outgrown/rules/api/claims';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { api } from '../services/api';
+import { queryClient } from '../services/queryClient';
 import type { Paged } from '../utils/loadable';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const ROOT = ['support'];
 const PATH = '/support/claims';
+
+// No live event reaches an agent, so the console asks: for new claims, and for another agent's decisions.
+queryClient.setQueryDefaults(ROOT, { refetchInterval: 10_000 });
 
 // Other people's claims are never stored on the agent's computer.
 export const useClaimQueue = (): Paged<SupportClaim> => usePagedQuery({ queryKey: [...ROOT, 'queue'], path: PATH, persist: false });

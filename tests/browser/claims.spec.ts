@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { signUp } from '../support/accounts';
-import { creditOf, earnCredit, sale, signUpAgent } from '../support/orders';
+import { creditOf, decide, earnCredit, sale, signUpAgent } from '../support/orders';
 import { drawPhoto } from '../support/photos';
 import { expect, test } from './support/fixtures';
 import { button, choosePhotos, expectAccessible, field, shown, signInOnScreen } from './support/steps';
@@ -64,6 +64,23 @@ test('support sees how a refund splits between card and credit, and refunds', as
   await button(desk, 'Refund the buyer').click();
   await expect(shown(desk, 'Claim decided')).toBeVisible();
   expect((await read()).status).toBe('refunded');
+});
+
+test('the console shows a new claim, and another agent’s decision, without being asked', async ({ server, open }) => {
+  const title = `Boots ${randomUUID().slice(0, 8)}`;
+  const { claim } = await sale(server, 'delivered', { pair: { title } });
+  const desk = await open(await signUpAgent(server), '/health', DESK);
+  await desk.clock.install();
+  await Promise.all([desk.waitForResponse(/support\/claims/), desk.goto('/support')]);
+
+  const filed = await claim();
+  await desk.clock.fastForward(10_000);
+  await button(desk, new RegExp(title)).click();
+  await expect(button(desk, 'Decide claim')).toBeVisible();
+
+  await decide(await signUpAgent(server), filed, 'refund');
+  await desk.clock.fastForward(10_000);
+  await expect(shown(desk, 'This claim has been decided: Refunded.')).toBeVisible();
 });
 
 test('a rejection asks for a note and proof of delivery, and the buyer reads the note', async ({ server, open }) => {

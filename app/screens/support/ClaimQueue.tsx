@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { OrderedPair } from '../../components/OrderedPair';
 import { PagedList } from '../../components/PagedList';
 import { SplitRow } from '../../components/SplitRow';
@@ -12,17 +12,16 @@ import { useNow } from '../../hooks/useNow';
 import { useClaimQueue } from '../../hooks/useSupportClaims';
 import { momentText } from '../../utils/moments';
 import { claimHeadline } from '../../utils/orderWords';
+import { space } from '../../utils/theme';
 
 export function ClaimQueue({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
   const { t } = useTranslation('support');
   const queue = useClaimQueue();
   const now = useNow(60_000);
   const heading = (
-    <SplitRow end={<IconButton icon="refresh" color="primary" label={t('refresh')} onPress={() => void queue.refetch()} />}>
-      <Text variant="heading" role="heading" aria-level={2}>
-        {t('queue.title')}
-      </Text>
-    </SplitRow>
+    <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
+      {t('queue.title')}
+    </Text>
   );
 
   return (
@@ -44,3 +43,5 @@ export function ClaimQueue({ onOpen }: { onOpen: (id: string) => void }): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginBottom: space.md } });
