@@ -6,6 +6,7 @@ import { api } from '../services/api';
 import { queryKeys } from '../services/queryKeys';
 import type { Paged } from '../utils/loadable';
 import { groupOffers, type OfferGroup } from '../utils/offerGroups';
+import { newestStep } from '../utils/offerWords';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -26,6 +27,14 @@ export const useNegotiation = (offerId: string): UseQueryResult<Negotiation> =>
     queryKey: [...queryKeys.offers, 'negotiation', offerId],
     queryFn: ({ signal }) => api.get<Negotiation>(`/offers/${encodeURIComponent(offerId)}`, { signal }),
   });
+
+/** The negotiation's newest step, if `offer` is no longer as it was when this was first called. */
+export function useOvertaken(offer: Offer): Offer | undefined {
+  const { data, isFetchedAfterMount, isError } = useNegotiation(offer.id);
+  // What an earlier visit left in the cache may be older than `offer`.
+  if (!data || !isFetchedAfterMount || isError) return undefined;
+  return data.status === offer.status && data.order_id === offer.order_id ? undefined : newestStep(data);
+}
 
 /** Moves on to each new counter, since only a step's own reply says whether a threshold answered it. */
 export function useFollowedNegotiation(offerId: string): UseQueryResult<Negotiation> {

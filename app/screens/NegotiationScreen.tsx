@@ -1,19 +1,17 @@
 import type { Negotiation } from '@outgrown/rules/api/offers';
-import { dollars } from '@outgrown/rules/money';
 import { isOpenOffer } from '@outgrown/rules/offers';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ButtonRow } from '../components/ButtonRow';
 import { Card } from '../components/Card';
-import { PairSummary } from '../components/PairSummary';
 import { NotLoaded } from '../components/QueryView';
 import { Screen } from '../components/Screen';
+import { useInSight } from '../hooks/useInSight';
 import { useFollowedNegotiation } from '../hooks/useOffers';
 import type { StackProps } from '../navigation/routes';
 import { newestStep } from '../utils/offerWords';
-import { fitLabel } from '../utils/pairWords';
 import { NextMove } from './negotiation/NextMove';
+import { PairBar } from './negotiation/PairBar';
 import { Rivals } from './negotiation/Rivals';
 import { Thread } from './negotiation/Thread';
 import { OfferStanding } from './offers/OfferStanding';
@@ -25,26 +23,18 @@ interface ConversationProps extends Pick<StackProps<'Negotiation'>, 'navigation'
 }
 
 function Conversation({ negotiation, navigation, onRefresh }: ConversationProps): ReactElement {
-  const { t } = useTranslation('offers');
   const scroll = useRef<ScrollView>(null);
   const { buttonsFor, sheet } = useOfferButtons();
   const offer = newestStep(negotiation);
-  const { pair, other_person } = offer;
+  const { other_person } = offer;
   const buttons = buttonsFor(offer);
 
+  useInSight(negotiation.history.map(({ id }) => id));
   useEffect(() => navigation.setOptions({ title: other_person.display_name }), [navigation, other_person.display_name]);
 
   const footer = buttons.length > 0 ? <ButtonRow buttons={buttons} /> : !isOpenOffer(offer) && <NextMove offer={offer} />;
   return (
-    <Screen scrollRef={scroll} footer={footer} onRefresh={onRefresh}>
-      <Card>
-        <PairSummary
-          photoId={pair.cover_id}
-          title={pair.title}
-          detail={t('listed.brief', { fit: fitLabel(pair), price: dollars(pair.price_cents) })}
-          onPress={pair.status === 'removed' ? undefined : () => navigation.navigate('Listing', { id: pair.id })}
-        />
-      </Card>
+    <Screen header={<PairBar offer={offer} />} scrollRef={scroll} footer={footer} onRefresh={onRefresh}>
       <Rivals negotiation={negotiation} onOpen={id => navigation.replace('Negotiation', { id })} />
       <Thread negotiation={negotiation} />
       {/* Laid out anew by each step, which keeps the newest in view. */}

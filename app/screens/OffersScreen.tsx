@@ -1,12 +1,18 @@
+import { isOpenOffer } from '@outgrown/rules/offers';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { SegmentedTabs } from '../components/SegmentedTabs';
+import { Text } from '../components/Text';
+import { useInSight } from '../hooks/useInSight';
 import { useOfferGroups } from '../hooks/useOffers';
 import { useOffersWaiting } from '../hooks/useOffersBadge';
 import type { TabProps } from '../navigation/routes';
+import { firstEnded } from '../utils/offerGroups';
+import { space } from '../utils/theme';
 import { OfferCard } from './offers/OfferCard';
 import { useOfferButtons } from './offers/useOfferButtons';
 
@@ -19,6 +25,7 @@ export function OffersScreen({ navigation, route }: TabProps<'Offers'>): ReactEl
   const box = chosen ?? (waiting?.received ? 'received' : 'sent');
   const groups = useOfferGroups(box);
   const { buttonsFor, sheet } = useOfferButtons();
+  useInSight(groups.data?.flatMap(({ offers }) => offers.filter(isOpenOffer).map(({ id }) => id)) ?? []);
 
   // Once it has opened on what needs an answer, answering must not switch the tab.
   useEffect(() => {
@@ -34,6 +41,7 @@ export function OffersScreen({ navigation, route }: TabProps<'Offers'>): ReactEl
     [box, navigation, waiting]
   );
 
+  const ended = firstEnded(groups.data ?? []);
   const start = { label: t(`empty.${box}.action`), onPress: () => navigation.navigate(box === 'sent' ? 'Home' : 'Sell') };
   return (
     <Screen scroll={false}>
@@ -45,8 +53,15 @@ export function OffersScreen({ navigation, route }: TabProps<'Offers'>): ReactEl
       <PagedList
         key={box}
         query={groups}
-        renderItem={({ offers }) => (
-          <OfferCard offers={offers} buttonsFor={buttonsFor} onOpen={({ id }) => navigation.navigate('Negotiation', { id })} />
+        renderItem={group => (
+          <>
+            {group === ended && (
+              <Text variant="small" color="quiet" role="heading" aria-level={2} bold style={styles.earlier}>
+                {t('earlier')}
+              </Text>
+            )}
+            <OfferCard offers={group.offers} buttonsFor={buttonsFor} onOpen={({ id }) => navigation.navigate('Negotiation', { id })} />
+          </>
         )}
         empty={<EmptyState icon="local-offer" title={t(`empty.${box}.title`)} hint={t(`empty.${box}.hint`)} action={start} />}
       />
@@ -54,3 +69,5 @@ export function OffersScreen({ navigation, route }: TabProps<'Offers'>): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ earlier: { margin: space.xs, marginBottom: space.sm } });

@@ -1,4 +1,5 @@
 import type { Offer } from '@outgrown/rules/api/offers';
+import { isOpenOffer } from '@outgrown/rules/offers';
 
 /** One card: a negotiation, or all the pending offers on one of the viewer's pairs. */
 export interface OfferGroup {
@@ -22,3 +23,6 @@ export function groupOffers(offers: Offer[]): OfferGroup[] {
   }
   return [...groups].map(([id, members]) => ({ id, offers: members.sort(bestFirst) }));
 }
+
+/** The first card that needs no one's move, which the open ones all come before. */
+export const firstEnded = (groups: OfferGroup[]): OfferGroup | undefined => groups.find(({ offers: [best] }) => !isOpenOffer(best));

@@ -1,3 +1,4 @@
+import type { PairCard } from '@outgrown/rules/api/listings';
 import type { Negotiation, Offer, OfferStep } from '@outgrown/rules/api/offers';
 import { dollars } from '@outgrown/rules/money';
 import type { EndReason } from '@outgrown/rules/offers';
@@ -9,10 +10,9 @@ import type { Tone } from './theme';
 type ByWhom = `${'countered' | 'declined' | 'withdrawn' | 'unanswered'}_by_${'you' | 'them'}`;
 
 /** Where an offer stands, as one of its two people sees it. */
-export type OfferPhase =
-  'your_turn' | 'their_turn' | 'held' | 'paid' | 'declined_automatically' | ByWhom | Exclude<EndReason, 'unanswered'>;
+type OfferPhase = 'your_turn' | 'their_turn' | 'held' | 'paid' | 'declined_automatically' | ByWhom | Exclude<EndReason, 'unanswered'>;
 
-export function phaseOf({ status, end_reason, order_id, from_role, your_side, automatic }: Offer): OfferPhase {
+function phaseOf({ status, end_reason, order_id, from_role, your_side, automatic }: Offer): OfferPhase {
   const wrote = from_role === your_side;
   const recipient = wrote ? 'them' : 'you';
   if (end_reason && end_reason !== 'unanswered') return end_reason;
@@ -53,6 +53,18 @@ export function stepHeadline(step: OfferStep, viewer: Side, otherName: string): 
   const verb = step.parent_offer_id ? 'countered' : 'offered';
   return t(`offers:step.${verb}.${step.from_role === viewer ? 'you' : 'them'}`, { name: otherName });
 }
+
+/** "Their offer", "Your counter". */
+export const whoseAmount = (step: OfferStep, viewer: Side): string =>
+  t(`offers:whose.${step.parent_offer_id ? 'counter' : 'offer'}.${step.from_role === viewer ? 'yours' : 'theirs'}`);
+
+/** "Listed at $40 + $6 shipping", or for its seller "Your price: $40 + $6 shipping". */
+export const askingText = ({ price_cents, shipping_cents }: PairCard, side: Side): string =>
+  t(`offers:listed.${shipping_cents > 0 ? 'withShipping' : 'freeShipping'}`, {
+    ...wordedFor(side),
+    price: dollars(price_cents),
+    shipping: dollars(shipping_cents),
+  });
 
 /** "You pay $41 with shipping." */
 export const takeHomeText = (side: Side, amountCents: number, shippingCents: number): string =>

@@ -1,23 +1,20 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
-import { amountText, dollars, readAmount } from '@outgrown/rules/money';
+import { amountText, readAmount } from '@outgrown/rules/money';
 import { OFFER_HOURS, offerAmountProblem, type Answered } from '@outgrown/rules/offers';
 import type { Side } from '@outgrown/rules/states';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormSheet } from '../../components/FormSheet';
 import { IconNote } from '../../components/IconNote';
 import { MoneyField } from '../../components/MoneyField';
-import { PairSummary } from '../../components/PairSummary';
 import { PriceGuideNote } from '../../components/PriceGuideNote';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../contexts/online';
 import { usePriceGuide } from '../../hooks/usePriceGuide';
 import { ApiError } from '../../utils/ApiError';
 import type { Suggestion } from '../../utils/offerSuggestions';
 import { takeHomeText } from '../../utils/offerWords';
-import { fitLabel } from '../../utils/pairWords';
+import { OfferedPair } from './OfferedPair';
 import { SuggestionChips } from './SuggestionChips';
 
 interface AmountSheetProps {
@@ -30,14 +27,14 @@ interface AmountSheetProps {
   suggestions: Suggestion[];
   /** Above the send button. */
   notice?: ReactNode;
-  sending: { isPending: boolean; error: Error | null; reset: () => void };
+  sending: { isPending: boolean; isSuccess: boolean; error: Error | null; reset: () => void };
   onSend: (cents: number) => void;
   onClose: () => void;
 }
 
 /** Asks for the amount of an offer or a counter. Open for as long as it is mounted. */
-export function AmountSheet(props: AmountSheetProps): ReactElement {
-  const { title, pair, side, answered, hint, suggestions, notice, sending, onSend, onClose } = props;
+export function AmountSheet(props: PropsWithChildren<AmountSheetProps>): ReactElement {
+  const { title, pair, side, answered, hint, suggestions, notice, sending, onSend, onClose, children } = props;
   const { t } = useTranslation('offers');
   const online = useOnline();
   const guide = usePriceGuide(pair);
@@ -49,6 +46,8 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
   const cents = problem ? undefined : amount.cents;
   const refusal = sending.error instanceof ApiError ? sending.error.fields.amount_cents : undefined;
   const kind = answered ? 'counter' : 'offer';
+  // A suggested amount is one tap away, and a declined one is spent; neither is worth a question on closing.
+  const unsent = typed.trim() !== '' && !sending.isSuccess && !suggestions.some(suggestion => suggestion.cents === cents);
 
   const type = (text: string): void => {
     setTyped(text);
@@ -59,37 +58,26 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
     if (cents !== undefined && !sending.isPending) onSend(cents);
   };
 
-  const footer = (
+  const note = (
     <>
       {notice}
-      {!refusal && <ErrorBanner error={sending.error} />}
       {!online && <IconNote icon="cloud-off">{t('offline')}</IconNote>}
-      <Text variant="small" color={cents === undefined ? 'quiet' : 'text'} aria-live="polite" center>
-        {cents === undefined ? (
-          t(`amount.promise.${side}`)
-        ) : (
-          <>
-            <Text variant="small" bold>
-              {takeHomeText(side, cents, pair.shipping_cents)}
-            </Text>{' '}
-            {t(`amount.noFee.${side}`)}
-          </>
-        )}
+      <Text variant="small" color={cents === undefined ? 'quiet' : 'text'} bold={cents !== undefined} aria-live="polite" center>
+        {cents === undefined ? t('amount.noFee') : takeHomeText(side, cents, pair.shipping_cents)}
       </Text>
-      <Button label={t(`amount.send.${kind}`)} busy={sending.isPending} disabled={!online} onPress={send} />
     </>
   );
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={footer}>
-      <PairSummary photoId={pair.cover_id} title={pair.title} detail={fitLabel(pair)}>
-        <Text variant="small">
-          {t(pair.shipping_cents > 0 ? 'listed.withShipping' : 'listed.freeShipping', {
-            price: dollars(pair.price_cents),
-            shipping: dollars(pair.shipping_cents),
-          })}
-        </Text>
-      </PairSummary>
+    <FormSheet
+      title={title}
+      submit={{ label: t(`amount.send.${kind}`), busy: sending.isPending, disabled: !online, onPress: send }}
+      note={note}
+      error={refusal ? null : sending.error}
+      changed={unsent}
+      onClose={onClose}
+    >
+      <OfferedPair pair={pair} side={side} />
       <MoneyField
         label={t(`amount.label.${kind}`)}
         hint={hint}
@@ -102,6 +90,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
       <SuggestionChips suggestions={suggestions} chosen={cents} onChoose={chosen => type(amountText(chosen))} />
       <PriceGuideNote guide={guide} />
       <IconNote icon="schedule">{t(`amount.terms.${side}`, { hours: OFFER_HOURS })}</IconNote>
-    </Sheet>
+      {children}
+    </FormSheet>
   );
 }

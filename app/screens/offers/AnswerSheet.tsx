@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useAnswerOffer, useNegotiation, type OfferAnswer } from '../../hooks/useOffers';
+import { useAnswerOffer, useNegotiation, useOvertaken, type OfferAnswer } from '../../hooks/useOffers';
 import { takeHomeText, wordedFor } from '../../utils/offerWords';
 import { showToast } from '../../utils/toast';
+import { MovedOnSheet } from './MovedOnSheet';
 
 interface AnswerSheetProps {
   offer: Offer;
@@ -33,6 +34,9 @@ export function AnswerSheet({ offer, answer, onClose }: AnswerSheetProps): React
   });
   const higher = best && best.from_role === 'buyer' && best.amount_cents > offer.amount_cents;
 
+  // Withdrawing an offer that has just been accepted would give up the pair.
+  const overtaken = useOvertaken(offer);
+
   return (
     <ConfirmSheet
       visible
@@ -53,6 +57,7 @@ export function AnswerSheet({ offer, answer, onClose }: AnswerSheetProps): React
           message={t('rivals.willEnd', { count: rivals })}
         />
       )}
+      {overtaken && !answering.isPending && <MovedOnSheet offer={overtaken} onClose={onClose} />}
     </ConfirmSheet>
   );
 }

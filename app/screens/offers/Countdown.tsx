@@ -11,7 +11,7 @@ const HOUR = 3_600_000;
 
 /** Only informs: the server's clock decides, so no button waits on this one. */
 export function Countdown({ until }: { until: string }): ReactElement {
-  // A device whose clock is behind must not show more time than an offer ever has.
+  // The clock here can trail the server's by a few seconds, and a new offer must not show more time than it ever has.
   const left = Math.min(Date.parse(until) - useNow(1000), OFFER_HOURS * HOUR - 1);
   const urgent = left < REMINDER_HOURS * HOUR;
   const color = urgent ? 'error' : 'quiet';

@@ -3,10 +3,11 @@ import { dollars } from '@outgrown/rules/money';
 import { leastOffer } from '@outgrown/rules/offers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCounterOffer, useNegotiation } from '../../hooks/useOffers';
+import { useCounterOffer, useNegotiation, useOvertaken } from '../../hooks/useOffers';
 import { midpointSuggestions } from '../../utils/offerSuggestions';
 import { showToast } from '../../utils/toast';
 import { AmountSheet } from './AmountSheet';
+import { MovedOnSheet } from './MovedOnSheet';
 
 export function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
   const { t } = useTranslation('offers');
@@ -18,6 +19,7 @@ export function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => 
   });
   const pair = negotiation?.pair ?? offer.pair;
   const theirs = dollars(offer.amount_cents);
+  const overtaken = useOvertaken(offer);
 
   return (
     <AmountSheet
@@ -34,6 +36,8 @@ export function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => 
       sending={countering}
       onSend={countering.mutate}
       onClose={onClose}
-    />
+    >
+      {overtaken && !countering.isPending && <MovedOnSheet offer={overtaken} onClose={onClose} />}
+    </AmountSheet>
   );
 }

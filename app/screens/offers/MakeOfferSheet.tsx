@@ -5,10 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useMakeOffer } from '../../hooks/useOffers';
+import { hasCode } from '../../utils/ApiError';
 import { discountSuggestions } from '../../utils/offerSuggestions';
 import { showToast } from '../../utils/toast';
 import { AmountSheet } from './AmountSheet';
+import { LookElsewhere } from './LookElsewhere';
 
 export function MakeOfferSheet({ pair, onClose }: { pair: PairCard; onClose: () => void }): ReactElement {
   const { t } = useTranslation('offers');
@@ -21,6 +25,7 @@ export function MakeOfferSheet({ pair, onClose }: { pair: PairCard; onClose: () 
     navigation.navigate('Tabs', { screen: 'Offers', params: { box: 'sent' } }, { pop: true });
   });
   const declined = making.data?.status === 'declined' && making.data;
+  const gone = hasCode(making.error, 'just_sold') && making.error;
 
   return (
     <AmountSheet
@@ -33,6 +38,12 @@ export function MakeOfferSheet({ pair, onClose }: { pair: PairCard; onClose: () 
       sending={making}
       onSend={amount_cents => making.mutate({ listing_id: pair.id, amount_cents })}
       onClose={onClose}
-    />
+    >
+      {gone && (
+        <Sheet visible title={gone.message} onClose={onClose} footer={<LookElsewhere size={pair} />}>
+          <Text>{t('make.tooLate')}</Text>
+        </Sheet>
+      )}
+    </AmountSheet>
   );
 }

@@ -1,21 +1,20 @@
 import type { Offer } from '@outgrown/rules/api/offers';
-import { dollars } from '@outgrown/rules/money';
 import { isOpenOffer } from '@outgrown/rules/offers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import type { ButtonProps } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { PairSummary } from '../../components/PairSummary';
+import { CardActions } from '../../components/CardActions';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../contexts/theme';
 import type { OfferGroup } from '../../utils/offerGroups';
-import { fitLabel } from '../../utils/pairWords';
+import { whoseAmount } from '../../utils/offerWords';
+import { OfferedPair } from './OfferedPair';
 import { OfferStanding } from './OfferStanding';
+import { PersonAmount } from './PersonAmount';
 
 interface OfferCardProps {
   /** On one pair, best first. */
@@ -38,42 +37,38 @@ export function OfferCard({ offers, buttonsFor, onOpen }: OfferCardProps): React
       compact: true,
       ...(offer !== best && button.variant === 'primary' && { variant: 'secondary' }),
     }));
+  // A lone button, such as Withdraw, is there if wanted but is no call to act.
+  const buttons = best.status === 'countered' ? [{ label: t('action.latest'), onPress: () => onOpen(best) }] : buttonsOf(best);
+  const aside = !rivalry && buttons.length === 1 ? buttons[0] : undefined;
 
   return (
     <Card role="group" aria-label={pair.title}>
-      <PairSummary
-        photoId={pair.cover_id}
-        title={pair.title}
-        detail={t('listed.brief', { fit: fitLabel(pair), price: dollars(pair.price_cents) })}
-        onPress={() => onOpen(best)}
-      >
+      <OfferedPair pair={pair} side={best.your_side} onPress={() => onOpen(best)}>
         {rivalry && (
           <Text variant="small" color="primary" bold>
             {t('rivals.bestFirst', { count: offers.length })}
           </Text>
         )}
-      </PairSummary>
+      </OfferedPair>
       {offers.map(offer => (
         <View key={offer.id} role="group" aria-label={offer.other_person.display_name} style={styles.offer}>
           <Tappable onPress={() => onOpen(offer)} style={styles.summary}>
-            <View style={styles.who}>
-              <Avatar user={offer.other_person} size={32} />
-              <View style={styles.headline}>
-                <Text numberOfLines={1}>{offer.other_person.display_name}</Text>
-                <Text variant="caption" color="quiet">
-                  {t(`whose.${offer.parent_offer_id ? 'counter' : 'offer'}.${offer.from_role === offer.your_side ? 'yours' : 'theirs'}`)}
-                </Text>
-              </View>
-              <Text variant="title" color={isOpenOffer(offer) || offer.order_id ? 'primary' : 'quiet'}>
-                {dollars(offer.amount_cents)}
-              </Text>
-              <Icon name="chevron-right" size={20} />
-            </View>
+            <PersonAmount
+              person={offer.other_person}
+              caption={whoseAmount(offer, offer.your_side)}
+              cents={offer.amount_cents}
+              ended={!isOpenOffer(offer) && !offer.order_id}
+            />
             <OfferStanding offer={offer} brief />
           </Tappable>
-          <ButtonRow buttons={buttonsOf(offer)} />
+          {!aside && <ButtonRow buttons={buttonsOf(offer)} />}
         </View>
       ))}
+      {aside && (
+        <CardActions>
+          <Button {...aside} variant="text" compact />
+        </CardActions>
+      )}
     </Card>
   );
 }
@@ -81,6 +76,4 @@ export function OfferCard({ offers, buttonsFor, onOpen }: OfferCardProps): React
 const useStyles = makeStyles(({ colors, space }) => ({
   offer: { gap: space.sm + space.xs, paddingTop: space.sm + space.xs, borderTopWidth: 1, borderTopColor: colors.line },
   summary: { gap: space.sm },
-  who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginRight: -space.xs - 2 },
-  headline: { flex: 1 },
 }));

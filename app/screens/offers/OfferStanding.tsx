@@ -26,7 +26,7 @@ export function OfferStanding({ offer, brief }: { offer: Offer; brief?: boolean 
         </Text>
       )}
       {!(brief && open) && (
-        <Text variant={brief || open ? 'small' : 'body'} color={brief || open ? 'quiet' : 'text'}>
+        <Text variant={brief || open ? 'small' : 'body'} color={brief || open ? 'quiet' : 'text'} aria-live={brief ? 'off' : 'polite'}>
           {why}
         </Text>
       )}

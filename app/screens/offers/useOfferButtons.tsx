@@ -41,9 +41,9 @@ export function useOfferButtons(): OfferButtons {
       return [{ label: t('action.order'), variant: 'secondary', onPress: () => navigation.navigate('Order', { id: order_id }) }];
     return possibleActions(offer)
       .reverse()
-      .map((action, _place, all) => ({
+      .map(action => ({
         label: t(`action.${action === 'withdraw' && offer.status === 'accepted' ? 'giveUp' : action}`),
-        variant: all.length === 1 ? 'secondary' : LOOKS[action],
+        variant: LOOKS[action],
         disabled: !online,
         onPress: () => (action === 'pay' ? navigation.navigate('Checkout', { listingId: offer.listing_id }) : setOpen({ offer, action })),
       }));
