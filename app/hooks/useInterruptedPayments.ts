@@ -1,5 +1,6 @@
 import type { PaymentResult } from '@outgrown/rules/api/checkout';
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 import { api } from '../services/api';
 import { forgetPayment, restorePayments } from '../services/payments';
@@ -24,7 +25,8 @@ export function usePaymentFate(payment: OpenPayment | undefined): PaymentFate | 
 
   if (!payment) return undefined;
   if (!data || data.status === 'pending') return { status: 'checking' };
-  return data.order_id ? { status: 'paid', orderId: data.order_id } : { status: 'unpaid', message: data.message };
+  if (data.order_id) return { status: 'paid', orderId: data.order_id };
+  return { status: 'unpaid', message: data.status === 'failed' ? t('checkout:fate.unpaid.cutOff') : data.message };
 }
 
 /** The first interrupted payment that no open Checkout is already showing. */

@@ -5,3 +5,6 @@ import { usePagedQuery } from './usePagedQuery';
 
 export const useOrderList = (role: OrderRole): Paged<OrderSummary> =>
   usePagedQuery({ queryKey: [...queryKeys.orders, role], path: '/orders', params: { role } });
+
+/** A sale waits only days to be shipped, so these are among the newest, which the first page holds. */
+export const useSalesToShip = (): number => useOrderList('selling').data?.filter(({ status }) => status === 'paid').length ?? 0;

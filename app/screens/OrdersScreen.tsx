@@ -4,7 +4,7 @@ import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { SegmentedTabs } from '../components/SegmentedTabs';
-import { useOrderList } from '../hooks/useOrderList';
+import { useOrderList, useSalesToShip } from '../hooks/useOrderList';
 import type { StackProps } from '../navigation/routes';
 import { OrderTile } from './orders/OrderTile';
 
@@ -15,12 +15,13 @@ export function OrdersScreen({ navigation, route }: StackProps<'Orders'>): React
   const selling = route.params?.role === 'selling';
   const role = selling ? 'selling' : 'buying';
   const orders = useOrderList(role);
+  const toShip = useSalesToShip();
   const start = { label: t(`empty.${role}.action`), onPress: () => navigation.popTo('Tabs', { screen: selling ? 'Sell' : 'Home' }) };
 
   return (
     <Screen scroll={false}>
       <SegmentedTabs
-        options={ROLES.map(value => ({ value, label: t(`tabs.${value}`) }))}
+        options={ROLES.map(value => ({ value, label: t(`tabs.${value}`), count: value === 'selling' ? toShip : 0 }))}
         value={role}
         onChange={value => navigation.setParams({ role: value })}
       />

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { signUp } from '../support/accounts';
 import { bodyOf } from '../support/callApi';
-import { buyPair, listPair } from '../support/deals';
+import { listPair } from '../support/deals';
+import { earnCredit } from '../support/orders';
 import { expectOrderOpen, ordersOf, pairOnSale, pay, readyToPay, returningBuyer, sheet } from './support/dealing';
 import { expect, test } from './support/fixtures';
 import { button, expectAccessible, fillAddress, shown } from './support/steps';
@@ -34,6 +35,7 @@ test('a returning buyer pays in three taps from a listing', async ({ server, ope
   await button(page, 'Pay $46.00').click();
   await expectOrderOpen(page);
 
+  await expect(shown(page, 'It’s yours!')).toBeVisible();
   expect(taps).toBe(3);
   expect(await ordersOf(buyer)).toMatchObject([{ status: 'paid', charged_cents: 4600 }]);
   await button(page, 'Back').click();
@@ -70,14 +72,8 @@ test('a first-time buyer adds addresses and chooses one without leaving Checkout
 });
 
 test('store credit comes off the total, and pays alone when it covers the order', async ({ server, open }) => {
-  const { seller, buyer, pair } = await pairOnSale(server);
-  const agent = await signUp(server);
-  await server.grantSupport(agent.id);
-  const { id } = await buyPair(server, buyer, pair.id);
-  bodyOf(await seller.call('POST', `/orders/${id}/ship`, { carrier: 'ups', tracking: '1Z5R89390357567127' }), 200);
-  const claim = { order_id: id, reason: 'not_as_described', text: 'The soles are split.', photo_ids: [] };
-  const { id: claimId } = bodyOf(await buyer.call('POST', '/claims', claim), 201);
-  bodyOf(await agent.call('POST', `/support/claims/${claimId}/decision`, { decision: 'credit' }), 200);
+  const { seller, buyer } = await pairOnSale(server);
+  await earnCredit(server, buyer, 4600);
 
   const page = await open(buyer, `/app/checkout/${(await listPair(server, seller)).id}`);
   await expect(sums(page)).toHaveText('Item$30.00Shipping$6.00Store credit−$36.00Total$0.00');
@@ -158,6 +154,30 @@ test('a payment whose reply is lost is checked until the server answers, and end
   await page.route(/\/payment$/, route => route.continue());
   await expectOrderOpen(page);
   expect(await ordersOf(buyer)).toHaveLength(1);
+});
+
+test('a payment that the provider has not decided is checked from any screen, and is never sent again', async ({ server, open }) => {
+  const { buyer, pair } = await pairOnSale(server);
+  const page = await withoutSocket(open(buyer, '/health'), `/app/checkout/${pair.id}`);
+  const confirm = await readyToPay(page);
+  const message = 'We haven’t heard back about your payment yet.';
+  const sent: unknown[] = [];
+  await page.route(isPurchase, route => {
+    sent.push(route.request().postDataJSON());
+    return route.fulfill({ status: 503, json: { error: { code: 'payment_pending', message } } });
+  });
+  await page.route(/\/payment$/, route => route.fulfill({ json: { status: 'pending', order_id: null, message, started_at: null } }));
+
+  await confirm.click();
+  await expect(button(page, /^Continue to pay/)).toBeDisabled();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Checking your payment')).toBeVisible();
+
+  bodyOf(await buyer.call('POST', '/orders', sent[0]), 201);
+  await page.unroute(/\/payment$/);
+  await button(page, 'View order').click();
+  await expectOrderOpen(page);
+  expect(sent).toHaveLength(1);
 });
 
 for (const arrived of [true, false]) {

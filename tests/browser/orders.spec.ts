@@ -11,15 +11,18 @@ test('a seller ships, and the buyer follows, receives, releases the payment and 
   const buying = await open(buyer, `/app/orders/${id}`);
   await expect(shown(buying, 'Waiting for the seller to ship')).toBeVisible();
 
-  const selling = await open(seller, '/app/orders');
+  const selling = await open(seller, '/app/orders', { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(shown(selling, 'Nothing bought yet')).toBeVisible();
-  await tab(selling, 'Selling').click();
+  await tab(selling, 'Selling, 1').click();
   await expect(shown(selling, /^Ship by /)).toBeVisible();
   await expectAccessible(selling);
   await button(selling, /Blue sneakers/).click();
   await expect(shown(selling, 'Boston, MA 02134')).toBeVisible();
   await expect(shown(selling, 'Don’t mail real shoes')).toBeVisible();
   await expectAccessible(selling);
+
+  await button(selling, 'Copy address').click();
+  await expect.poll(() => selling.evaluate(() => navigator.clipboard.readText())).toBe('Ann Lee\n12 Elm Street\nBoston, MA 02134');
 
   await button(selling, 'Add tracking').click();
   await field(selling, 'Tracking number').fill('will ship monday');
@@ -89,6 +92,9 @@ test('a seller cancels and can list the pair again, and the buyer sees the refun
   await expect(shown(buying, 'Refunded to your card')).toBeVisible();
   await button(buying, 'See the listing as it was bought').click();
   await expect(shown(buying, 'Worn twice')).toBeVisible();
+  await button(buying, 'Close').click();
+  await button(buying, 'See more in toddler 8').click();
+  await expect(buying).toHaveURL(/size=toddler/);
 });
 
 test('acceptance 10: a seller adds payout details and is sent exactly $36.00', async ({ server, open }) => {

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useOnline } from '../../contexts/online';
 import type { PurchaseState } from '../../hooks/usePurchase';
 import { hasCode, messageOf } from '../../utils/ApiError';
-import { conditionName, pairDetail } from '../../utils/pairWords';
+import { boughtDetail } from '../../utils/orderWords';
 import { space } from '../../utils/theme';
 import { AddressSheet } from '../addresses/AddressSheet';
 import { Countdown } from '../offers/Countdown';
@@ -56,7 +56,8 @@ export function OrderForm({ quote, addresses, purchase }: OrderFormProps): React
   };
   const closeSheet = (): void => setTerms(undefined);
 
-  const label = t(changed ? 'continueChanged' : 'continue', { amount: dollars(quote.charged_cents, true) });
+  const amount = quote.charged_cents > 0 ? dollars(quote.charged_cents, true) : t('withCredit');
+  const label = t(changed ? 'continueChanged' : 'continue', { amount });
   const footer = (
     <>
       {!online && <IconNote icon="cloud-off">{t('offline')}</IconNote>}
@@ -75,11 +76,7 @@ export function OrderForm({ quote, addresses, purchase }: OrderFormProps): React
       {changed && <Banner tone="warning" title={t('changed.heading')} message={changes.join('\n')} />}
       {quote.paying && !hasNews && !paying && <Banner message={t('underWay')} />}
       <Card>
-        <PairSummary photoId={pair.cover_id} title={pair.title} detail={pairDetail(pair)}>
-          <Text variant="small" color="quiet">
-            {t('condition', { condition: conditionName(pair.condition) })}
-          </Text>
-        </PairSummary>
+        <PairSummary photoId={pair.cover_id} title={pair.title} detail={boughtDetail(pair)} />
         {!!held_until && (
           <View style={styles.hold}>
             <Text variant="small" color="success" bold>

@@ -10,8 +10,8 @@ import { IconNote } from '../../components/IconNote';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../contexts/online';
+import { addressParts } from '../../utils/orderWords';
 import { fitLabel } from '../../utils/pairWords';
-import { oneLine } from './ShipTo';
 
 /** The pay button appears where Checkout's own was, so the second half of a double tap must not reach it. */
 const DOUBLE_TAP_MS = 350;
@@ -52,11 +52,12 @@ export function PaymentSheet({ terms, address, paying, onPay, onClose }: Payment
         <Text variant="hero" color="primary" center>
           {amount}
         </Text>
-        <Text color="quiet" center>
-          {t('sheet.for', { title: pair.title, fit: fitLabel(pair) })}
+        <Text center>{pair.title}</Text>
+        <Text variant="small" color="quiet" center>
+          {fitLabel(pair)}
         </Text>
       </View>
-      <IconNote icon="local-shipping">{t('sheet.to', { name: address.name, address: oneLine(address) })}</IconNote>
+      <IconNote icon="local-shipping">{t('sheet.to', { name: address.name, address: addressParts(address).join(', ') })}</IconNote>
       {credit_used_cents > 0 && (
         <IconNote icon="account-balance-wallet">
           {t(byCard ? 'sheet.creditPart' : 'sheet.creditWhole', { credit: dollars(credit_used_cents, true) })}

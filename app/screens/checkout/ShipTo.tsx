@@ -1,4 +1,5 @@
 import type { Address } from '@outgrown/rules/api/accounts';
+import { ORDER_DAYS } from '@outgrown/rules/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,10 @@ import { AddressLines } from '../../components/AddressLines';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceCard } from '../../components/ChoiceCard';
+import { IconNote } from '../../components/IconNote';
+import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
+import { addressParts } from '../../utils/orderWords';
 import { space } from '../../utils/theme';
 
 interface ShipToProps {
@@ -16,9 +20,6 @@ interface ShipToProps {
   onAdd: () => void;
 }
 
-export const oneLine = ({ line1, line2, city, region, postal_code }: Address): string =>
-  [line1, line2, city, `${region} ${postal_code}`].filter(Boolean).join(', ');
-
 export function ShipTo({ addresses, chosen, onChoose, onAdd }: ShipToProps): ReactElement {
   const { t } = useTranslation('checkout');
   const [choosing, setChoosing] = useState(false);
@@ -27,23 +28,27 @@ export function ShipTo({ addresses, chosen, onChoose, onAdd }: ShipToProps): Rea
     act();
   };
 
+  const settled = !!chosen && !choosing;
+  const change = settled && (
+    <Button
+      label={t('address.change')}
+      aria-label={t('address.changeFull')}
+      variant="text"
+      compact
+      onPress={() => setChoosing(true)}
+      style={styles.change}
+    />
+  );
+
   return (
-    <Card title={t('address.title')}>
+    <Card>
+      <SplitRow end={change}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('address.title')}
+        </Text>
+      </SplitRow>
       {!chosen && <Text color="quiet">{t('address.none')}</Text>}
-      {chosen && !choosing && (
-        <View style={styles.chosen}>
-          <View style={styles.lines}>
-            <AddressLines address={chosen} />
-          </View>
-          <Button
-            label={t('address.change')}
-            aria-label={t('address.changeFull')}
-            variant="text"
-            compact
-            onPress={() => setChoosing(true)}
-          />
-        </View>
-      )}
+      {settled && <AddressLines address={chosen} />}
       {choosing && (
         <>
           <View role="radiogroup" aria-label={t('address.title')} style={styles.choices}>
@@ -51,7 +56,7 @@ export function ShipTo({ addresses, chosen, onChoose, onAdd }: ShipToProps): Rea
               <ChoiceCard
                 key={address.id}
                 title={address.name}
-                hint={oneLine(address)}
+                hint={addressParts(address).join(', ')}
                 selected={address === chosen}
                 onPress={thenClose(() => onChoose(address.id))}
               />
@@ -60,12 +65,12 @@ export function ShipTo({ addresses, chosen, onChoose, onAdd }: ShipToProps): Rea
           <Button label={t('address.addAnother')} icon="add" variant="secondary" onPress={thenClose(onAdd)} />
         </>
       )}
+      <IconNote icon="local-shipping">{t('address.when', { days: ORDER_DAYS.toShip })}</IconNote>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chosen: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginRight: -space.sm },
-  lines: { flex: 1 },
+  change: { margin: -space.sm - 2 },
   choices: { gap: space.sm },
 });

@@ -2,8 +2,9 @@ import type { Order } from '@outgrown/rules/api/orders';
 import { claimTextProblem } from '@outgrown/rules/claims';
 import { LIMITS } from '@outgrown/rules/limits';
 import { CLAIM_REASONS, type ClaimReason } from '@outgrown/rules/states';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,8 +16,11 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useFileClaim } from '../../hooks/useOrder';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
-import { showToast } from '../../utils/toast';
+import { space } from '../../utils/theme';
 import { LeaveGuard } from '../forms/LeaveGuard';
+
+const FIELDS = ['reason', 'text', 'photos'] as const;
+type Field = (typeof FIELDS)[number];
 
 export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void }): ReactElement {
   const { t } = useTranslation('orders');
@@ -30,18 +34,17 @@ export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void 
     text: claimTextProblem({ reason, text }),
     photos: uploads.unfinished,
   };
-  const first = Object.values(problems).find(Boolean);
+  const first = FIELDS.find(field => problems[field]);
   const shown: Partial<typeof problems> = tried ? problems : {};
+
+  const scroll = useRef<ScrollView>(null);
+  const tops = useRef<Partial<Record<Field, number>>>({});
+  const place = (field: Field, { nativeEvent }: LayoutChangeEvent): void => void (tops.current[field] = nativeEvent.layout.y);
 
   const send = (): void => {
     setTried(true);
     if (reason && !first) file.mutate({ order_id: order.id, reason, text, photo_ids: uploads.ids });
-    // The field at fault may be scrolled out of sight.
-    else if (first) showToast({ tone: 'error', message: first });
-  };
-  const sent = (): void => {
-    showToast({ message: t('form.sent') });
-    onSent();
+    else if (first) scroll.current?.scrollTo({ y: (tops.current[first] ?? 0) - space.md });
   };
   const footer = (
     <>
@@ -51,21 +54,27 @@ export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void 
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen scrollRef={scroll} footer={footer}>
       <Card>
         <OrderedPair order={order} />
       </Card>
       <Banner icon="verified-user" message={t('form.intro')} />
-      <ChoiceGroup
-        label={t('form.reason')}
-        error={shown.reason}
-        choices={CLAIM_REASONS.map(value => ({ value, title: t(`claim.reason.${value}`), hint: t(`claim.reasonHint.${value}`) }))}
-        value={reason}
-        onChange={setReason}
-      />
-      <TextField multiline label={t('form.text')} hint={t('form.textHint')} error={shown.text} value={text} onChangeText={setText} />
-      <PhotoField label={t('form.photos')} hint={t('form.photosHint', { max: uploads.max })} error={shown.photos} uploads={uploads} />
-      <LeaveGuard changed={text.trim() !== '' || uploads.photos.length > 0} saved={file.isSuccess} onSaved={sent} />
+      <View onLayout={event => place('reason', event)}>
+        <ChoiceGroup
+          label={t('form.reason')}
+          error={shown.reason}
+          choices={CLAIM_REASONS.map(value => ({ value, title: t(`claim.reason.${value}`), hint: t(`claim.reasonHint.${value}`) }))}
+          value={reason}
+          onChange={setReason}
+        />
+      </View>
+      <View onLayout={event => place('text', event)}>
+        <TextField multiline label={t('form.text')} hint={t('form.textHint')} error={shown.text} value={text} onChangeText={setText} />
+      </View>
+      <View onLayout={event => place('photos', event)}>
+        <PhotoField label={t('form.photos')} hint={t('form.photosHint', { max: uploads.max })} error={shown.photos} uploads={uploads} />
+      </View>
+      <LeaveGuard changed={text.trim() !== '' || uploads.photos.length > 0} saved={file.isSuccess} onSaved={onSent} />
     </Screen>
   );
 }

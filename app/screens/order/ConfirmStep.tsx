@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useOrderAction } from '../../hooks/useOrder';
+import type { OrderFacts } from '../../utils/orderWords';
 
 const VARIANTS = { cancel: 'danger', receive: 'primary', complete: 'pay' } as const;
 
 interface ConfirmStepProps {
   orderId: string;
   step: keyof typeof VARIANTS;
-  facts: { total: string; days: number };
+  facts: OrderFacts;
   onClose: () => void;
 }
 

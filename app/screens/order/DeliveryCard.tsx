@@ -1,5 +1,6 @@
 import type { Order } from '@outgrown/rules/api/orders';
-import { isFinal } from '@outgrown/rules/orders';
+import { canTake, isFinal } from '@outgrown/rules/orders';
+import type { Side } from '@outgrown/rules/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,27 +10,38 @@ import { Card } from '../../components/Card';
 import { CardActions } from '../../components/CardActions';
 import { Text } from '../../components/Text';
 import { TrackingLine } from '../../components/TrackingLine';
+import { useCopy } from '../../hooks/useCopy';
+import { addressParts } from '../../utils/orderWords';
 
-export function DeliveryCard({ order, onCorrect }: { order: Order; onCorrect?: () => void }): ReactElement | null {
+export function DeliveryCard({ order, side, onCorrect }: { order: Order; side: Side; onCorrect: () => void }): ReactElement | null {
   const { t } = useTranslation('orders');
-  if (isFinal(order.status) && !order.tracking) return null;
+  const copy = useCopy();
+  const { status, ship_to, carrier, tracking } = order;
+  if (isFinal(status) && !tracking) return null;
   // An unfinished order always has an address, unless it was read from the device's cache.
-  const addressed = order.ship_to !== null || !isFinal(order.status);
+  const addressed = ship_to !== null || !isFinal(status);
+
+  const copying = (label: string, text: string) => ({ label, icon: 'content-copy', onPress: () => copy(text) }) as const;
+  const action =
+    (canTake('correct_tracking', status, side) && ({ label: t('actions.correct'), icon: 'edit', onPress: onCorrect } as const)) ||
+    (canTake('ship', status, side) && ship_to && copying(t('copy.address'), [ship_to.name, ...addressParts(ship_to)].join('\n'))) ||
+    // No link follows another carrier's parcel, so its number has to be taken to their site.
+    (carrier === 'other' && tracking && copying(t('copy.tracking'), tracking));
 
   return (
     <Card title={t('shipping.title')}>
+      <TrackingLine carrier={carrier} tracking={tracking} />
       {addressed && (
         <View>
           <Text variant="small" color="quiet">
-            {t('shipping.shipTo')}
+            {t(tracking ? 'shipping.sentTo' : 'shipping.shipTo')}
           </Text>
-          {order.ship_to ? <AddressLines address={order.ship_to} /> : <Text>{t('shipping.addressOffline')}</Text>}
+          {ship_to ? <AddressLines address={ship_to} /> : <Text>{t('shipping.addressOffline')}</Text>}
         </View>
       )}
-      <TrackingLine carrier={order.carrier} tracking={order.tracking} />
-      {onCorrect && (
+      {!!action && (
         <CardActions>
-          <Button variant="text" compact icon="edit" label={t('actions.correct')} onPress={onCorrect} />
+          <Button variant="text" compact {...action} />
         </CardActions>
       )}
     </Card>

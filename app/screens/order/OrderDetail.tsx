@@ -1,31 +1,28 @@
 import type { Order } from '@outgrown/rules/api/orders';
 import { canTake, isFinal } from '@outgrown/rules/orders';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardActions } from '../../components/CardActions';
 import { ClaimCard } from '../../components/ClaimCard';
-import { ListingAsBought } from '../../components/ListingAsBought';
-import { OrderedPair } from '../../components/OrderedPair';
-import { OrderPill } from '../../components/OrderPill';
 import { OrderTimeline } from '../../components/OrderTimeline';
 import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { SplitRow } from '../../components/SplitRow';
-import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useMyId } from '../../hooks/useSession';
-import { orderFacts, otherParty, sideIn } from '../../utils/orderWords';
+import { orderFacts, sideIn } from '../../utils/orderWords';
+import { LookElsewhere } from '../offers/LookElsewhere';
 import { ConfirmStep } from './ConfirmStep';
 import { DeliveryCard } from './DeliveryCard';
 import { MoneyCard } from './MoneyCard';
+import { PairBought } from './PairBought';
 import { RatingCard } from './RatingCard';
+import { StandingCard } from './StandingCard';
 import { TrackingSheet } from './TrackingSheet';
 
-type Opened = 'tracking' | 'listing' | 'cancel' | 'receive' | 'complete';
+type Opened = 'tracking' | 'cancel' | 'receive' | 'complete';
 
 export function OrderDetail({ order, onRefresh }: { order: Order; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation('orders');
@@ -35,7 +32,13 @@ export function OrderDetail({ order, onRefresh }: { order: Order; onRefresh: () 
   const [opened, setOpened] = useState<Opened>();
   const close = (): void => setOpened(undefined);
   const { status } = order;
-  const facts = orderFacts(order, now);
+  const fellThrough = isFinal(status) && status !== 'completed';
+
+  // What a step leads to, such as the rating, is told at the top.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0 });
+  }, [status]);
 
   const choices: (ButtonProps | false)[] = [
     canTake('ship', status, side) && { label: t('actions.ship'), icon: 'local-shipping', onPress: () => setOpened('tracking') },
@@ -51,55 +54,29 @@ export function OrderDetail({ order, onRefresh }: { order: Order; onRefresh: () 
       order.needs_payout_account && { label: t('actions.addPayout'), onPress: () => navigation.navigate('PayoutDetails') },
     // After a refund for a pair that was sent, the seller no longer has it.
     side === 'seller' &&
-      isFinal(status) &&
+      fellThrough &&
       !order.carrier && { label: t('actions.relist'), onPress: () => navigation.navigate('Relist', { id: order.listing_id }) },
   ];
   const buttons = choices.flatMap(choice => (choice ? [<Button key={choice.label} {...choice} />] : []));
+  const footer = side === 'buyer' && fellThrough ? <LookElsewhere size={order.listing} /> : buttons.length > 0 && buttons;
 
   return (
-    <Screen onRefresh={onRefresh} footer={buttons.length > 0 && buttons}>
+    <Screen scrollRef={scroll} onRefresh={onRefresh} footer={footer}>
       {side === 'seller' && order.test_payment && status === 'paid' && (
         <Banner tone="warning" title={t('testMoney.title')} message={t('testMoney.order')} />
       )}
-      <Card>
-        <OrderPill status={status} />
-        <Text variant="title" role="heading" aria-level={2}>
-          {t(`standing.${side}.${status}.title`, facts)}
-        </Text>
-        <Text color="quiet">{t(`standing.${side}.${status}.body`, facts)}</Text>
-      </Card>
+      <StandingCard order={order} side={side} now={now} />
       {order.claim && <ClaimCard claim={order.claim} />}
       {status === 'completed' && <RatingCard order={order} side={side} />}
-      <Card>
-        <SplitRow
-          end={
-            <Text variant="small" color="quiet" selectable>
-              {t('number', { number: order.id.slice(0, 8) })}
-            </Text>
-          }
-        >
-          <Text variant="small" bold>
-            {otherParty(order, side)}
-          </Text>
-        </SplitRow>
-        <OrderedPair order={order} />
-        <CardActions>
-          <Button variant="text" compact label={t('listing.open')} onPress={() => setOpened('listing')} />
-        </CardActions>
-      </Card>
-      <DeliveryCard order={order} onCorrect={canTake('correct_tracking', status, side) ? () => setOpened('tracking') : undefined} />
+      <PairBought order={order} side={side} />
+      <DeliveryCard order={order} side={side} onCorrect={() => setOpened('tracking')} />
       <Card title={t('timeline')}>
         <OrderTimeline order={order} now={now} />
       </Card>
       <MoneyCard order={order} side={side} />
 
-      <Sheet visible={opened === 'listing'} title={t('listing.title')} onClose={close}>
-        <ListingAsBought listing={order.listing} />
-      </Sheet>
       {opened === 'tracking' && <TrackingSheet order={order} onClose={close} />}
-      {(opened === 'cancel' || opened === 'receive' || opened === 'complete') && (
-        <ConfirmStep orderId={order.id} step={opened} facts={facts} onClose={close} />
-      )}
+      {opened && opened !== 'tracking' && <ConfirmStep orderId={order.id} step={opened} facts={orderFacts(order, now)} onClose={close} />}
     </Screen>
   );
 }

@@ -17,16 +17,12 @@ export function PayoutOverview({ account, onEdit }: { account: PayoutAccount; on
     <View style={styles.overview}>
       {account.test_payment && <Banner tone="warning" title={t('testMoney.title')} message={t('testMoney.payouts')} />}
       <Card title={t('payouts.account')}>
+        {!!accountId && <Text bold>{t('payouts.ending', { end: accountId.slice(-4).toUpperCase() })}</Text>}
         <Text color="quiet">{t(accountId ? 'payouts.hasAccount' : 'payouts.noAccount')}</Text>
         {accountId ? (
-          <>
-            <Text variant="small" selectable>
-              {accountId}
-            </Text>
-            <CardActions>
-              <Button variant="text" compact icon="edit" label={t('payouts.change')} onPress={onEdit} />
-            </CardActions>
-          </>
+          <CardActions>
+            <Button variant="text" compact icon="edit" label={t('payouts.change')} onPress={onEdit} />
+          </CardActions>
         ) : (
           <Button label={t('payouts.add')} onPress={onEdit} />
         )}
@@ -34,7 +30,7 @@ export function PayoutOverview({ account, onEdit }: { account: PayoutAccount; on
       <Card title={t('payouts.history')}>
         <AmountRow label={t('payouts.held')} cents={account.held_cents} />
         <AmountRow label={t('payouts.owed')} cents={account.owed_cents} />
-        <AmountRow total label={t('payouts.sent')} cents={account.sent_cents} />
+        <AmountRow label={t('payouts.sent')} cents={account.sent_cents} />
       </Card>
     </View>
   );

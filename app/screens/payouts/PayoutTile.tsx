@@ -6,10 +6,12 @@ import { Card } from '../../components/Card';
 import { SplitRow } from '../../components/SplitRow';
 import { StatePill } from '../../components/StatePill';
 import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
 import { momentText } from '../../utils/moments';
 
 export function PayoutTile({ payout, onPress }: { payout: Payout; onPress: () => void }): ReactElement {
   const { t } = useTranslation('orders');
+  const now = useNow(60_000);
   return (
     <Card onPress={onPress}>
       <SplitRow end={<StatePill label={t(`payouts.status.${payout.status}`)} tone={payout.status === 'sent' ? 'success' : 'warning'} />}>
@@ -18,7 +20,7 @@ export function PayoutTile({ payout, onPress }: { payout: Payout; onPress: () =>
         </Text>
         <Text numberOfLines={2}>{payout.title}</Text>
         <Text variant="caption" color="quiet">
-          {momentText(payout.created_at, Date.now())}
+          {momentText(payout.created_at, now)}
         </Text>
       </SplitRow>
     </Card>

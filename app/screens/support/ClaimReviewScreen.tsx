@@ -16,13 +16,14 @@ import { Text } from '../../components/Text';
 import { TrackingLine } from '../../components/TrackingLine';
 import { useNow } from '../../hooks/useNow';
 import { useSupportClaim } from '../../hooks/useSupportClaims';
+import { orderNumber } from '../../utils/orderWords';
 import { DecisionCard } from './DecisionCard';
 
 function OrderFacts({ claim: { order, destination } }: { claim: SupportClaim }): ReactElement {
   const { t } = useTranslation(['support', 'orders']);
   const now = useNow(60_000);
   return (
-    <Card title={t('orders:number', { number: order.id.slice(0, 8) })}>
+    <Card title={orderNumber(order)}>
       <View>
         <Text>{t('review.buyer', { name: order.buyer.display_name })}</Text>
         <Text>{t('review.seller', { name: order.seller.display_name })}</Text>
