@@ -2,6 +2,7 @@ import type { Listing } from '@outgrown/rules/api/listings';
 import { LIMITS } from '@outgrown/rules/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { lostPhotos } from '../services/photos/lostPhotos';
 import { ApiError } from '../utils/ApiError';
 import { resolverOf, showRefusal } from '../utils/forms';
 import { readListing, type ListingValues } from '../utils/listingForm';
@@ -20,6 +21,8 @@ export interface ListingFormOptions {
 interface ListingFormState {
   form: UseFormReturn<ListingValues>;
   uploads: PhotoUploads;
+  /** How many photos were taken out because the draft outlived them. */
+  expired: number;
   submit: () => void;
   busy: boolean;
   error: Error | null;
@@ -31,6 +34,7 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
   const uploads = usePhotoUploads({ purpose: 'listing', max: LIMITS.listingPhotos, initialIds: initial.photo_ids });
   const save = useSaveListing(editing?.id);
   const [waiting, setWaiting] = useState(false);
+  const [expired, setExpired] = useState(0);
   const form = useForm<ListingValues>({
     defaultValues: initial,
     mode: 'onTouched',
@@ -46,6 +50,14 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
     form.setValue('photo_ids', uploads.ids, { shouldValidate: form.getFieldState('photo_ids').invalid });
   }, [form, uploads.ids, uploads.unfinished]);
 
+  const dropExpired = async (): Promise<void> => {
+    const lost = await lostPhotos(uploads.ids);
+    uploads.photos.forEach(({ key, id }) => id && lost.includes(id) && uploads.remove(key));
+    setExpired(lost.length);
+  };
+  const reopened = useEffectEvent(() => void (editing ?? dropExpired()));
+  useEffect(() => reopened(), []);
+
   const send = form.handleSubmit(
     values => {
       const { listing } = readListing(values);
@@ -54,7 +66,9 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
         onSuccess: onSaved,
         onError: error => {
           showRefusal(form, error);
-          if (error instanceof ApiError) onProblems(Object.keys(error.fields));
+          if (!(error instanceof ApiError)) return;
+          onProblems(Object.keys(error.fields));
+          if (error.fields.photo_ids) void dropExpired().then(save.reset);
         },
       });
     },
@@ -70,5 +84,5 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
     if (waiting && !uploads.uploading) resume();
   }, [waiting, uploads.uploading]);
 
-  return { form, uploads, submit: () => void send(), busy: waiting || save.isPending, error: save.error };
+  return { form, uploads, expired, submit: () => void send(), busy: waiting || save.isPending, error: save.error };
 }

@@ -197,3 +197,21 @@ test('My listings shows open offers, narrows by state, and leads from a sale to 
   await button(page, 'See the order: Long gone').click();
   await expect(page).toHaveURL(`/app/orders/${order.id}`);
 });
+
+test('a draft that has outlived its photos says so and keeps the rest, whether it was left open or closed', async ({ ownServer, open }) => {
+  const server = await ownServer();
+  const page = await open(await signUp(server), '/app/sell', { on: server });
+  await describePair(page);
+
+  for (const comeBack of [() => button(page, 'Publish').click(), () => page.reload()]) {
+    await addPhoto(page);
+    await expect(page.getByText('Cover', { exact: true })).toBeVisible();
+    await server.advanceClock({ days: 3 });
+    await server.runBackground();
+    await comeBack();
+    await expect(shown(page, /a photo has expired/)).toBeVisible();
+    await expect(button(page, /^Remove photo/)).toHaveCount(0);
+  }
+  await addPhoto(page);
+  await publish(page);
+});

@@ -34,7 +34,7 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
     const card = CARDS.findIndex(fields => fields.some(name => problems.includes(name)));
     if (card >= 0) scroller.current?.scrollTo({ y: heights.current.slice(0, card).reduce((y, height) => y + height + space.md, 0) });
   };
-  const { form, uploads, submit, busy, error } = useListingForm(options, showFirst);
+  const { form, uploads, expired, submit, busy, error } = useListingForm(options, showFirst);
   const count = uploads.photos.length;
 
   const footer = (
@@ -55,6 +55,7 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
           uploads={uploads}
           withCover
         />
+        {expired > 0 && <Banner tone="warning" message={t('photos.expired', { count: expired })} />}
       </Card>
       <Card title={t('sections.pair')} onLayout={measure(1)}>
         <PairFields form={form} />
