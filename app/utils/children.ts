@@ -25,6 +25,13 @@ export function chosenChild({ child: id, size }: Choices, saved: SizeAlert[] = [
 export const allChildrenChosen = (choices: Choices, saved: SizeAlert[] = []): boolean =>
   saved.length > 0 && !chosenChild(choices, saved) && sizeKeysOf(saved).join() === choices.size.join();
 
+/** Those that get a chip. Alerts for two brands in one size would make two chips that look and act alike, so a nameless repeat has none. */
+export const distinctChildren = (saved: SizeAlert[], chosen?: SizeAlert): SizeAlert[] =>
+  saved.filter(child => {
+    const alike = saved.filter(other => sizeChoiceKey(other) === sizeChoiceKey(child));
+    return child.label || child === chosen || child === (alike.find(other => other.label || other === chosen) ?? alike[0]);
+  });
+
 /** The children whom a pair fits now, and those who will grow into it next. An alert's brand has no part in a fit. */
 export function wearersOf(pair: Size & { width: Width }, saved: SizeAlert[]): { now: SizeAlert[]; next: SizeAlert[] } {
   const fits = (child: SizeAlert | undefined): boolean =>

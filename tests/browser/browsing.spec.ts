@@ -93,6 +93,15 @@ test('the ladder opens at a child’s own group, and a wide foot is named wherev
   await expect(button(page, /^Big kid, Chosen: 4 wide/)).toBeVisible();
 });
 
+test('alerts for two brands in one size share a chip', async ({ visit }) => {
+  const size = { size_system: 'big_kid', size_value: 4 } as const;
+  const { page } = await visit('/', {
+    sizes: [{ ...MIA, label: null, brand: 'Keen' }, MIA, { ...size, brand: 'Vans' }, { ...size, brand: 'Puma' }],
+  });
+  await expect(page.getByRole('group', { name: 'Saved sizes' }).getByRole('checkbox')).toContainText(['My sizes', 'Mia', 'Big kid 4']);
+  await expect(page.getByRole('group', { name: 'Saved sizes' }).getByRole('checkbox')).toHaveCount(3);
+});
+
 test('a parent with saved sizes is not asked to add one while they load', async ({ visit }) => {
   const { page } = await visit('/health', { sizes: [MIA] });
   const held = new Promise<() => Promise<void>>(hold =>

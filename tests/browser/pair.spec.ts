@@ -129,6 +129,7 @@ test('a seller gets Edit and Remove, and a removed pair is no longer available, 
   await button(page, 'Remove').click();
   await button(page.getByRole('dialog'), 'Remove').click();
   await expect(page.getByRole('heading', { name: 'Outgrown' })).toBeVisible();
+  await expect(shown(page, /list it again from My listings/)).toBeVisible();
   await expect(card(page, 'Soon gone')).toBeHidden();
 
   await visitor.reload();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
-import { allChildrenChosen, choicesFor, chosenChild } from '../../utils/children';
+import { allChildrenChosen, choicesFor, chosenChild, distinctChildren } from '../../utils/children';
 import { sizeKeysOf, sizesOf } from '../../utils/choices';
 import { fitLabel } from '../../utils/pairWords';
 import { size } from '../../utils/theme';
@@ -12,6 +12,9 @@ import { ChosenChild } from './ChosenChild';
 import type { Browsing } from './useBrowsing';
 
 const NO_ONE = { child: undefined, size: [] };
+
+/** One long name must not push the other children out of sight. */
+const shortened = (name: string): string => name.replace(/^(.{12}).{3,}$/u, '$1…');
 
 /** One tap to the pairs that fit a child, or all of them. */
 export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElement {
@@ -34,15 +37,14 @@ export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElem
             onPress={() => change(allChosen ? NO_ONE : { ...NO_ONE, size: sizeKeysOf(savedSizes) })}
           />
         )}
-        {savedSizes.map(child => (
+        {distinctChildren(savedSizes, chosen?.child).map(child => (
           <Chip
             key={child.id}
             icon="face"
-            label={child.label ?? fitLabel(child)}
+            label={child.label ? shortened(child.label) : fitLabel(child)}
             aria-label={child.label ? t('children.chip', { name: child.label, size: fitLabel(child) }) : fitLabel(child)}
             selected={child === chosen?.child}
             onPress={() => change(child === chosen?.child ? NO_ONE : choicesFor(child))}
-            style={!!child.label && styles.named}
           />
         ))}
         <Chip
@@ -64,8 +66,4 @@ export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
-  awaited: { height: size.target },
-  // One long name must not push the other children out of sight.
-  named: { maxWidth: 150 },
-});
+const styles = StyleSheet.create({ awaited: { height: size.target } });

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { useNow } from '../../hooks/useNow';
 import type { StackProps } from '../../navigation/routes';
 import { space } from '../../utils/theme';
+import { showToast } from '../../utils/toast';
 import { RemoveListingSheet } from '../sell/RemoveListingSheet';
 import { OffersOnPair } from './OffersOnPair';
 import { StandingRow } from './StandingRow';
@@ -22,6 +23,10 @@ export function OwnerBar({ listing }: { listing: Listing }): ReactElement {
   const { order_id, pending_offers } = listing.standing;
   const justListed =
     useNow(60_000) - Date.parse(listing.created_at) < JUST_LISTED_MS && listing.status === 'active' && pending_offers === 0;
+  const leave = (): void => {
+    navigation.goBack();
+    showToast({ message: t('detail.removed') });
+  };
 
   if (listing.status === 'sold') {
     const actions = order_id ? [{ label: t('detail.seeOrder'), onPress: () => navigation.navigate('Order', { id: order_id }) }] : [];
@@ -53,7 +58,7 @@ export function OwnerBar({ listing }: { listing: Listing }): ReactElement {
           />
         </View>
       )}
-      {removing && <RemoveListingSheet listing={listing} onRemoved={navigation.goBack} onClose={() => setRemoving(false)} />}
+      {removing && <RemoveListingSheet listing={listing} onRemoved={leave} onClose={() => setRemoving(false)} />}
     </>
   );
 }
