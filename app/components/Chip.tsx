@@ -36,7 +36,7 @@ export function Chip({ label, selected, removable, count, icon, trailingIcon, ro
     >
       <View style={[styles.pill, !!trailing && styles.beforeIcon, lit && styles.lit]}>
         {icon && <Icon name={icon} size={18} color={lit ? 'primary' : 'quiet'} />}
-        <Text variant="small" color={ink} bold={lit} style={styles.label}>
+        <Text variant="small" color={ink} bold={lit} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (

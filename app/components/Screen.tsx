@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../contexts/layout';
@@ -26,12 +26,14 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
+  const footerScroll = useRef<ScrollView>(null);
   const pull = usePullToRefresh(onRefresh);
 
-  const body = (cramped: boolean): ReactElement => {
-    const pinned = !!footer && !(cramped && scroll);
-    return (
-      <>
+  return (
+    <View style={styles.page}>
+      {header}
+      {offlineBanner && <OfflineBanner />}
+      <AboveKeyboard spare={footer ? bottom : 0}>
         <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
           {scroll ? (
             <ScrollView
@@ -39,29 +41,29 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
               refreshControl={onRefresh && <RefreshControl {...pull} />}
-              contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (pinned ? 0 : bottom) }, contentStyle]}
+              contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }, contentStyle]}
             >
               {children}
-              {!pinned && footer}
             </ScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
         </View>
-        {pinned && (
+        {!!footer && (
           <View style={[styles.footer, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+            <ScrollView
+              ref={footerScroll}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.footerScroll}
+              onContentSizeChange={() => footerScroll.current?.scrollToEnd({ animated: false })}
+              contentContainerStyle={[styles.column, styles.footerContent]}
+            >
+              {footer}
+            </ScrollView>
           </View>
         )}
-      </>
-    );
-  };
-
-  return (
-    <View style={styles.page}>
-      {header}
-      {offlineBanner && <OfflineBanner />}
-      <AboveKeyboard spare={footer ? bottom : 0}>{body}</AboveKeyboard>
+      </AboveKeyboard>
     </View>
   );
 }
@@ -71,6 +73,8 @@ const useStyles = makeStyles(({ colors, size }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.readable, alignSelf: 'center', paddingHorizontal: space.md },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
-  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  // With large text a footer can outgrow the screen. It then scrolls, starting at its buttons.
+  footer: { maxHeight: '50%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  footerScroll: { flexGrow: 0 },
   footerContent: { gap: space.sm, paddingVertical: space.sm + space.xs },
 }));

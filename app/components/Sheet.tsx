@@ -11,6 +11,9 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+/** At the usual size of text, the least height for a title, a field and a pinned footer. With less, the footer scrolls. */
+const LEAST_ROOM = 260;
+
 export interface SheetProps {
   visible: boolean;
   title: string;
@@ -36,18 +39,22 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null
   return (
     <Overlay label={props.title} onClose={props.onClose}>
       <View style={styles.scrim}>
-        <AboveKeyboard spare={props.footer ? bottom : 0}>{cramped => <Panel {...props} cramped={cramped} />}</AboveKeyboard>
+        <AboveKeyboard spare={props.footer ? bottom : 0}>
+          <Panel {...props} />
+        </AboveKeyboard>
       </View>
     </Overlay>
   );
 }
 
-function Panel(props: PropsWithChildren<SheetProps & { cramped: boolean }>): ReactElement {
-  const { title, onClose, footer, scroll = true, tall, side, cramped, children } = props;
+function Panel(props: PropsWithChildren<SheetProps>): ReactElement {
+  const { title, onClose, footer, scroll = true, tall, side, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const dialog = useLayout().wide && !side;
+  const { wide, textScale } = useLayout();
+  const dialog = wide && !side;
+  const [cramped, setCramped] = useState(false);
   const [distance] = useState(() => new Animated.Value(side ? -120 : 64));
 
   useEffect(() => {
@@ -58,10 +65,14 @@ function Panel(props: PropsWithChildren<SheetProps & { cramped: boolean }>): Rea
   const shape = side ? [styles.side, { paddingTop: insets.top }] : [dialog ? styles.dialog : styles.bottom, tall && styles.tall];
   const pinned = !!footer && !(cramped && scroll);
   const edges = !dialog && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: side ? 0 : insets.right };
+  const fit = tall || side ? styles.filling : styles.snug;
   const motion = { transform: [side ? { translateX: distance } : { translateY: distance }] };
 
   return (
-    <View style={[styles.stage, dialog && styles.centred, !side && { paddingTop: insets.top + (cramped ? 0 : space.lg) }]}>
+    <View
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < LEAST_ROOM * textScale)}
+      style={[styles.stage, dialog && styles.centred, !side && { paddingTop: insets.top + (cramped ? 0 : space.lg) }]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <Animated.View accessibilityViewIsModal onAccessibilityEscape={onClose} style={[styles.panel, shape, edges, motion]}>
         <View style={styles.top}>
@@ -71,12 +82,17 @@ function Panel(props: PropsWithChildren<SheetProps & { cramped: boolean }>): Rea
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            style={fit}
+            contentContainerStyle={styles.content}
+          >
             {children}
             {!pinned && footer}
           </ScrollView>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <View style={fit}>{children}</View>
         )}
         {pinned && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
@@ -95,7 +111,9 @@ const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
   tall: { height: 760 },
   top: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingLeft: space.md, paddingRight: space.sm },
   title: { flex: 1, paddingVertical: space.sm },
-  body: { flexGrow: 1, flexShrink: 1 },
+  filling: { flexGrow: 1, flexShrink: 1 },
+  // On a phone, unlike in a browser, a child that may grow stretches its parent to all the room there is.
+  snug: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
   footer: {
     gap: space.sm,

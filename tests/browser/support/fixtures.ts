@@ -5,6 +5,8 @@ import { signedInAt } from './signedInAt';
 export interface WindowOptions extends BrowserContextOptions {
   /** Another server than the shared one. */
   on?: { url: string };
+  /** Sets the browser's own size of text to twice the usual. */
+  doubledText?: boolean;
 }
 
 interface Fixtures {
@@ -36,7 +38,7 @@ export const test = base.extend<Fixtures, { server: SpawnedServer }>({
   open: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
-    await use(async (account, path = '/', { on = server, ...options } = {}) => {
+    await use(async (account, path = '/', { on = server, doubledText, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: on.url,
         storageState: account ? signedInAt(on.url, account) : undefined,
@@ -45,6 +47,7 @@ export const test = base.extend<Fixtures, { server: SpawnedServer }>({
       contexts.push(context);
       context.on('weberror', failure => crashes.push(String(failure.error().stack)));
       const page = await context.newPage();
+      if (doubledText) await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
       await page.goto(path);
       return page;
     });

@@ -41,9 +41,15 @@ export async function fillAddress(page: Page, { street = '12 Elm Street', zip = 
   for (const [label, text] of Object.entries(parts)) await field(page, label).fill(text);
 }
 
-/** axe finds nothing serious on what is now showing. */
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+/** What axe finds serious on what is now showing, by all its rules or only by `rules`. */
+export async function axeFaults(page: Page, rules?: string[]) {
+  // Sending axe to the page again would take longer than running it.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // The legacy mode differs only for frames, of which there are none, and spares a new window for each run.
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual([]);
+  return serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`));
 }
+
+export const expectAccessible = async (page: Page) => expect(await axeFaults(page)).toEqual([]);
