@@ -1,4 +1,5 @@
 import helmet from 'helmet';
+import { SHOW_PASSWORD_HASH } from '../pages/showPassword';
 import type { Settings } from '../settings';
 import type { Api } from './Api';
 
@@ -11,6 +12,7 @@ export function addSecurityHeaders(api: Api, { publicUrl, expoRedirectUri }: Set
         baseUri: ["'none'"],
         objectSrc: ["'none'"],
         frameAncestors: ["'none'"],
+        scriptSrc: ["'self'", SHOW_PASSWORD_HASH],
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:', publicUrl],

@@ -209,6 +209,16 @@ describe('ways out', () => {
     expect(await waysOut({ brand: ['Nike'] })).toEqual([]);
   });
 
+  test("offer any width when it is a child's size that asks for wide", async () => {
+    await list({});
+    expect(await waysOut({ size: ['toddler:8:wide'] })).toContainEqual({
+      kind: 'without_filter',
+      filter: 'width',
+      count: 1,
+      filters: { size: ['toddler:8'] },
+    });
+  });
+
   test('offer the next size first, then each filter that is in the way', async () => {
     await Promise.all([list({ size_value: 8.5 }), list({ size_value: 8.5 }), list({ brand: 'Vans' })]);
     expect(await waysOut({ size: ['toddler:8'], brand: ['Nike'] })).toEqual([

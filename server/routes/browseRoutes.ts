@@ -7,7 +7,10 @@ export function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Services)
     '/listings',
     { schema: { summary: 'Pairs on sale, filtered and searched, with counts', querystring: browseQuery, response: { 200: browsePage } } },
     // JSON text passes by the serializer, which the reply's type does not know.
-    async (request, reply) => reply.type('application/json; charset=utf-8').send((await browsing.pageJson(request.query)) as never)
+    (request, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return browsing.pageJson(request.query) as never;
+    }
   );
 
   api.get(

@@ -3,7 +3,6 @@ import { SalePriceRepository } from '../repositories/SalePriceRepository';
 import { Browsing } from '../services/browse/Browsing';
 import { IndexFollower } from '../services/browse/IndexFollower';
 import { PriceGuidance } from '../services/browse/PriceGuidance';
-import type { AccountServices } from './accounts';
 import type { Core } from './Core';
 
 export interface BrowseServices {
@@ -13,7 +12,7 @@ export interface BrowseServices {
   listingsChanged(): void;
 }
 
-export function wireBrowse({ database, background, onStart }: Core, _earlier: AccountServices): BrowseServices {
+export function wireBrowse({ database, background, onStart }: Core): BrowseServices {
   const follower = new IndexFollower(new PairFeedRepository(database));
   onStart(() => follower.catchUp());
   background.add('browse index', () => follower.catchUp(), { everySeconds: 0.5 });

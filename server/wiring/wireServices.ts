@@ -11,7 +11,7 @@ export type Services = PlatformServices & AccountServices & BrowseServices & Dea
 /** Each domain may use those before it, and none after. */
 export function wireServices(core: Core): Services {
   const accounts = wireAccounts(core);
-  const browse = { ...accounts, ...wireBrowse(core, accounts) };
+  const browse = { ...accounts, ...wireBrowse(core) };
   const deals = { ...browse, ...wireDeals(core, browse) };
   const orders = { ...deals, ...wireOrders(core, deals) };
   return { ...orders, ...wireDeletion(core, orders), ...wirePlatform(core) };

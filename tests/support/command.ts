@@ -10,7 +10,7 @@ import { type Call, callApi } from './callApi';
 
 export type Env = Record<string, string | undefined>;
 
-const OUTGROWN = ['--max-semi-space-size=4', '--heap-growing-percent=30', '--import', 'tsx', 'server/commands/outgrown.ts'];
+const OUTGROWN = ['--import', 'tsx', 'server/commands/outgrown.ts'];
 
 /** A Node program in a process of its own, with none of the developer's settings. */
 export class Program {
@@ -42,8 +42,8 @@ export class Program {
   }
 }
 
-export async function outgrown(args: string[], env: Env) {
-  const program = new Program([...OUTGROWN, ...args], env);
+export async function outgrown(args: string[], env: Env, command = OUTGROWN) {
+  const program = new Program([...command, ...args], env);
   return { code: await program.exited, stdout: program.stdout, stderr: program.stderr };
 }
 

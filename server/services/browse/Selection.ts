@@ -30,22 +30,19 @@ export interface Selection {
 
 const excludes = <T>(chosen: readonly T[] | undefined, value: T): boolean => !!chosen?.length && !chosen.includes(value);
 
-// Run from source, an import is read through a getter, which is too slow for a loop over shelves.
-const [fits, kinds, widths, ladder] = [FITS, KINDS, WIDTHS, LADDER];
-
 function fitMisses({ size, width: chosenWidths }: PairFilters, search: Search | undefined): number[] {
-  const misses = new Array<number>(fits).fill(size?.length ? MISS.size : 0);
+  const misses = new Array<number>(FITS).fill(size?.length ? MISS.size : 0);
   for (const key of size ?? []) {
     const choice = readSizeChoice(key)!;
-    const first = rungOf(choice)!.step * widths.length;
-    widths.forEach((width, at) => {
+    const first = rungOf(choice)!.step * WIDTHS.length;
+    WIDTHS.forEach((width, at) => {
       if ((choice.width ?? width) === width) misses[first + at] = 0;
     });
   }
   return misses.map((missed, fit) => {
-    const width = widths[fit % widths.length]!;
+    const width = WIDTHS[fit % WIDTHS.length]!;
     const unsought =
-      search && (search.rungs?.includes(ladder[Math.floor(fit / widths.length)]!) === false || (search.width ?? width) !== width);
+      search && (search.rungs?.includes(LADDER[Math.floor(fit / WIDTHS.length)]!) === false || (search.width ?? width) !== width);
     return missed | (excludes(chosenWidths, width) ? MISS.width : 0) | (unsought ? MISS.search : 0);
   });
 }
@@ -56,13 +53,14 @@ function shelfMisses(filters: PairFilters, byFit: number[]): Uint8Array {
     const missed = excludes(filters.condition, condition) ? MISS.condition : 0;
     for (const type of SHOE_TYPES) kindMisses.push(missed | (excludes(filters.shoe_type, type) ? MISS.shoe_type : 0));
   }
-  const misses = new Uint8Array(fits * kinds);
-  for (let fit = 0; fit < fits; fit++) {
+  // Cut from Node's pool, which is far quicker than an array of its own. The loop fills all of it.
+  const misses = Buffer.allocUnsafe(FITS * KINDS);
+  for (let fit = 0; fit < FITS; fit++) {
     const missed = byFit[fit]!;
     // Most fits miss the same filters, and so have the same row.
     const first = byFit.indexOf(missed);
-    if (first < fit) misses.copyWithin(fit * kinds, first * kinds, (first + 1) * kinds);
-    else for (let kind = 0; kind < kinds; kind++) misses[fit * kinds + kind] = missed | kindMisses[kind]!;
+    if (first < fit) misses.copyWithin(fit * KINDS, first * KINDS, (first + 1) * KINDS);
+    else for (let kind = 0; kind < KINDS; kind++) misses[fit * KINDS + kind] = missed | kindMisses[kind]!;
   }
   return misses;
 }
@@ -70,7 +68,7 @@ function shelfMisses(filters: PairFilters, byFit: number[]): Uint8Array {
 /** `search` stands in for `filters.q`, which is not read here. */
 export function select(index: PairIndex, filters: PairFilters, search?: Search): Selection {
   const brands = filters.brand?.length ? [...new Set(filters.brand.flatMap(typed => index.brands.find(typed) ?? []))] : undefined;
-  const wantedBrands = new Uint8Array(index.brands.all.length).fill(brands ? 0 : 1);
+  const wantedBrands = Buffer.allocUnsafe(index.brands.all.length).fill(brands ? 0 : 1);
   for (const { number } of brands ?? []) wantedBrands[number] = 1;
   const byFit = fitMisses(filters, search);
   return {

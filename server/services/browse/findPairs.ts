@@ -13,9 +13,6 @@ export interface Stretch {
   total?: number | undefined;
 }
 
-// Run from source, an import is read through a getter, which is too slow for the scan.
-const [shelfBits, shelfMask] = [SHELF_BITS, SHELF_MASK];
-
 /** Listing a bitset's pairs costs about this many times as much as scanning as many tags. */
 const LISTING_COST = 3;
 
@@ -34,7 +31,7 @@ function gather(
   const words = text?.words;
   for (let at = from; at >= 0 && at < length; at += step) {
     const tag = tags[at]!;
-    if ((misses[tag & shelfMask]! | (wantedBrands[tag >>> shelfBits]! ^ 1)) !== 0) continue;
+    if ((misses[tag & SHELF_MASK]! | (wantedBrands[tag >>> SHELF_BITS]! ^ 1)) !== 0) continue;
     const slot = slots[at]!;
     if ((words && ((words[slot >>> 5] ?? 0) & (1 << slot)) === 0) || prices[slot]! < leastPrice || prices[slot]! > mostPrice) continue;
     if (found.push(slot) === most) return;

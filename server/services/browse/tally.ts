@@ -14,14 +14,10 @@ export interface Tally {
   shoe_type: number[];
 }
 
-// Run from source, an import is read through a getter, which is too slow for these loops.
-const [fits, kinds, shelfBits, shelfMask] = [FITS, KINDS, SHELF_BITS, SHELF_MASK];
-const { least: lowestPrice, most: highestPrice } = PRICE_CENTS;
-
 /** A count begins and ends within one call, so all can share this. */
-const SCRATCH = new Int32Array(fits * kinds);
+const SCRATCH = new Int32Array(FITS * KINDS);
 
-const anyPrice = ({ leastPrice, mostPrice }: Selection): boolean => leastPrice === lowestPrice && mostPrice === highestPrice;
+const anyPrice = ({ leastPrice, mostPrice }: Selection): boolean => leastPrice === PRICE_CENTS.least && mostPrice === PRICE_CENTS.most;
 
 /** With words to match, both counts come from one pass over the pairs that have them. */
 function countMatches(
@@ -36,8 +32,8 @@ function countMatches(
     for (let bits = words[at]! | 0; bits !== 0; bits &= bits - 1) {
       const slot = at * 32 + 31 - Math.clz32(bits & -bits);
       if (prices[slot]! < leastPrice || prices[slot]! > mostPrice) continue;
-      const shelf = tags[slot]! & shelfMask;
-      const brand = tags[slot]! >>> shelfBits;
+      const shelf = tags[slot]! & SHELF_MASK;
+      const brand = tags[slot]! >>> SHELF_BITS;
       perShelf[shelf]! += wantedBrands[brand]!;
       if (misses[shelf] === 0) perBrand[brand]!++;
     }
@@ -45,14 +41,12 @@ function countMatches(
 }
 
 function addByShelf(perShelf: Int32Array, tags: Uint32Array, from: number, to: number): void {
-  const mask = shelfMask;
-  for (let at = from; at < to; at++) perShelf[tags[at]! & mask]!++;
+  for (let at = from; at < to; at++) perShelf[tags[at]! & SHELF_MASK]!++;
 }
 
 function addByBrand(perBrand: Int32Array, misses: Uint8Array, tags: Uint32Array, from: number, to: number): void {
-  const [mask, bits] = [shelfMask, shelfBits];
   // The sum is one for no misses and zero for any, without a branch that the processor would often guess wrong.
-  for (let at = from; at < to; at++) perBrand[tags[at]! >>> bits]! += (misses[tags[at]! & mask]! - 1) >>> 31;
+  for (let at = from; at < to; at++) perBrand[tags[at]! >>> SHELF_BITS]! += (misses[tags[at]! & SHELF_MASK]! - 1) >>> 31;
 }
 
 function countShelves(index: PairIndex, selection: Selection, perShelf: Int32Array): void {
@@ -65,7 +59,8 @@ function countShelves(index: PairIndex, selection: Selection, perShelf: Int32Arr
 function countBrands(index: PairIndex, selection: Selection, perBrand: Int32Array): void {
   const { misses, leastPrice, mostPrice } = selection;
   if (misses.some(missed => missed !== 0)) {
-    for (const list of selection.fits) list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByBrand(perBrand, misses, tags, from, to));
+    for (const list of selection.fits)
+      list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByBrand(perBrand, misses, tags, from, to));
   } else for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
 }
 
@@ -76,11 +71,11 @@ function sumShelves(perShelf: Int32Array, misses: Uint8Array, brand: Int32Array)
   const [conditions, types] = [condition.length, shoe_type.length];
   const { size: onlySize, width: onlyWidth, condition: onlyCondition, shoe_type: onlyType } = MISS;
   let total = 0;
-  for (let fit = 0; fit < fits; fit++) {
+  for (let fit = 0; fit < FITS; fit++) {
     let inAll = 0;
     let inSize = 0;
     let inWidth = 0;
-    let shelf = fit * kinds;
+    let shelf = fit * KINDS;
     for (let grade = 0; grade < conditions; grade++) {
       for (let type = 0; type < types; type++, shelf++) {
         const count = perShelf[shelf]!;

@@ -15,7 +15,7 @@ const MOST_SIZES_TRIED = 6;
 const MOST_PARTS_TRIED = 6;
 /** Longer first: a child grows into a shoe, but never shrinks into one. */
 const NEAR_STEPS = [1, -1, 2];
-const LISTS = ['brand', 'condition', 'shoe_type', 'width'] as const;
+const LISTS = ['brand', 'condition', 'shoe_type'] as const;
 
 /** The sizes that were asked for, by search or by filter, and the search with its sizes taken out. */
 function soughtSizes(filters: PairFilters, search: Search | undefined): { sizes: SizeChoice[]; q: string | undefined } {
@@ -49,10 +49,16 @@ function nearSizes(filters: PairFilters, sizes: SizeChoice[], q: string | undefi
 
 function loosenings(filters: PairFilters, search: Search | undefined): Uncounted[] {
   const ways: Uncounted[] = [];
-  const without = (filter: (typeof LISTS)[number] | 'size' | 'price' | 'q', change: PairFilters = { [filter]: undefined }): number =>
-    ways.push({ kind: 'without_filter', filter, filters: { ...filters, ...change } });
+  const without = (
+    filter: (typeof LISTS)[number] | 'width' | 'size' | 'price' | 'q',
+    change: PairFilters = { [filter]: undefined }
+  ): number => ways.push({ kind: 'without_filter', filter, filters: { ...filters, ...change } });
 
   for (const list of LISTS) if (filters[list]?.length) without(list);
+  // A child's size brings its own width.
+  const sizes = filters.size?.map(key => readSizeChoice(key)!);
+  if (filters.width?.length || sizes?.some(size => size.width))
+    without('width', { width: undefined, size: sizes && [...new Set(sizes.map(sizeKey))] });
   if ((filters.min_price_cents ?? filters.max_price_cents) !== undefined)
     without('price', { min_price_cents: undefined, max_price_cents: undefined });
   if (search && search.reading.parts.length > 1) {
