@@ -11,6 +11,7 @@ import { addMeRoutes } from './meRoutes';
 import { addMediaRoutes } from './mediaRoutes';
 import { addOfferRoutes } from './offerRoutes';
 import { addOrderRoutes } from './orderRoutes';
+import { addPasswordResetRoutes } from './passwordResetRoutes';
 import { addPayoutRoutes } from './payoutRoutes';
 import { addSaveRoutes } from './saveRoutes';
 import { addSharingRoutes } from './sharingRoutes';
@@ -21,6 +22,7 @@ import { addSupportRoutes } from './supportRoutes';
 const GROUPS = [
   addHealthRoutes,
   addSignInPageRoutes,
+  addPasswordResetRoutes,
   addMeRoutes,
   addAddressRoutes,
   addMediaRoutes,
