@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Member } from '../support/accounts';
 import { type Answer, bodyOf, type Reachable } from '../support/callApi';
 import { PAIR } from '../support/deals';
+import { PARCEL } from '../support/orders';
 import { drawPhoto, photoForm } from '../support/photos';
 import type { Dice } from './Dice';
 
@@ -22,13 +23,14 @@ export class Acknowledged {
 
 const GIVE_UP_AFTER_MS = 120_000;
 const ONE_TRY_MS = 20_000;
-const TRACKING = { carrier: 'usps', tracking: '9400111201080805483016' };
 const DECISIONS = { refund: 'refunded', credit: 'credited', reject: 'completed' };
 
 /** Parents who list, haggle, race to buy and complain. Like the app, they repeat a request whose answer was lost. */
 export class Traffic {
   readonly acknowledged = new Acknowledged();
   repeats = 0;
+  /** Tries that got neither an answer nor a broken connection. */
+  readonly unanswered: string[] = [];
 
   constructor(
     private readonly servers: Reachable[],
@@ -88,7 +90,7 @@ export class Traffic {
     };
     if (dice.chance(0.1)) return;
     if (dice.chance(0.15)) return step(seller, `/orders/${id}/cancel`, undefined, 'cancelled');
-    await step(seller, `/orders/${id}/ship`, TRACKING, 'shipped');
+    await step(seller, `/orders/${id}/ship`, PARCEL, 'shipped');
     if (dice.chance(0.1)) return;
     await step(buyer, `/orders/${id}/receive`, undefined, 'delivered');
     if (dice.chance(0.1)) return;
@@ -115,7 +117,10 @@ export class Traffic {
       const answer = await dice
         .pick(this.servers)
         .call(method, path, { token, body, headers, signal: AbortSignal.timeout(ONE_TRY_MS) })
-        .catch(error => ({ status: 503, body: String(error.cause ?? error) }) as Answer);
+        .catch(error => {
+          if (error.name === 'TimeoutError') this.unanswered.push(`${method} ${path}`);
+          return { status: 503, body: String(error.cause ?? error) } as Answer;
+        });
       if (method === 'POST' && answer.status < 300) this.acknowledged.writes++;
       if (answer.status !== 503 || !persist) return { ...answer, repeated };
       failures.add(JSON.stringify(answer.body));

@@ -101,6 +101,7 @@ async function trial(cluster?: PostgresCluster) {
     say(
       `  ${writes} acknowledged writes, ${orderStatus.size} orders, ${traffic.repeats} requests repeated: none lost or doubled, audit clean`
     );
+    if (traffic.unanswered.length > 0) say(`  Timed out, and then repeated: ${traffic.unanswered.join(', ')}`);
   } finally {
     await Promise.all(servers.map(server => server.stop('SIGKILL')));
     rmSync(env.DATA_DIR, { recursive: true, force: true });

@@ -9,6 +9,7 @@ import type { Transactions } from '../../database/Database';
 import type { BackupRepository, Sequences } from '../../repositories/BackupRepository';
 import type { Clock } from '../../utils/Clock';
 import { ifMissing } from '../../utils/ifMissing';
+import { OperatorError } from '../../utils/OperatorError';
 import { syncPath } from '../../utils/syncPath';
 import { MANIFEST, type ShowProgress, SUMMARY, type Tally, tallyReporter } from './backupFormat';
 
@@ -24,6 +25,8 @@ export class BackupWriter {
 
   /** `file` appears only once it is whole, so a failed backup never replaces a good one. */
   async write(file: string, showProgress: ShowProgress): Promise<Tally> {
+    if (!(await stat(path.dirname(file)).catch(ifMissing)))
+      throw new OperatorError(`There is no folder ${path.dirname(file)}. Make it first.`);
     const draft = `${file}.${randomUUID().slice(0, 8)}.partial`;
     const archive = pack();
     const written = pipeline(archive, createGzip({ level: 1 }), createWriteStream(draft, { flags: 'wx', mode: 0o600 }));

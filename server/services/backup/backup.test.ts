@@ -95,7 +95,7 @@ test('data that is not empty is refused', async () => {
 });
 
 test('a backup that cannot be written says why', async () => {
-  await expect(source.services.backups.write(path.join(folder, 'no/such/folder'), quietly)).rejects.toThrow('no such file');
+  await expect(source.services.backups.write(path.join(__filename, 'backup.tar.gz'), jest.fn())).rejects.toThrow('not a directory');
 });
 
 test('a photo that is half written when the backup first meets it is whole in the backup', async () => {
@@ -131,4 +131,11 @@ test('a backup taken while people trade balances, and has the photo of every pai
     const { rows } = await server.database.sql.execute(sql`select photo_ids[1] as id from listings`);
     for (const { id } of rows) expect((await server.call('GET', `/media/${id}`)).status).toBe(200);
   });
+});
+
+test('a backup into a folder that is not there names the folder', async () => {
+  const folder = path.join(source.settings.dataDir, 'nowhere');
+  await expect(source.services.backups.write(path.join(folder, 'backup.tar.gz'), jest.fn())).rejects.toThrow(
+    `There is no folder ${folder}.`
+  );
 });
