@@ -169,11 +169,10 @@ describe('search', () => {
       '%': ['100% wool_felt 🦄'],
       _: ['100% wool_felt 🦄'],
       '🦄': ['100% wool_felt 🦄'],
-      '\u200b': [],
       'r%n': [],
     };
     for (const [q, expected] of Object.entries(found)) expect({ q, found: await titles({ q }) }).toEqual({ q, found: expected });
-    expect(await titles({ q: '  ' })).toHaveLength(Object.keys(PAIRS).length);
+    for (const q of ['  ', '\u200b']) expect(await titles({ q })).toHaveLength(Object.keys(PAIRS).length);
   });
 
   test('says what it understood, and how to remove or settle each chip', async () => {
