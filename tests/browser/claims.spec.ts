@@ -23,7 +23,7 @@ test('acceptance 9: a buyer reports a pair with photos, support picks credit, an
   await button(page, 'Report a problem').click();
   await choice(page, /not as described/).click();
   await button(page, 'Send to support').click();
-  await expect(shown(page, 'Tell us what is different')).toBeVisible();
+  await expect(shown(page, 'Tell us what is different')).toBeInViewport();
   await field(page, 'What happened?').fill('The <i>left</i> sole is split');
   await choosePhotos(page, await drawPhoto(), await drawPhoto());
   await expect(button(page, 'Remove photo 2')).toBeVisible();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../contexts/layout';
 import { makeStyles, useTheme } from '../../contexts/theme';
 import type { Tone } from '../../utils/theme';
 
@@ -18,6 +19,8 @@ export interface StandingRowProps {
 export function StandingRow({ icon, tone, title, detail, onPress }: StandingRowProps): ReactElement {
   const styles = useStyles();
   const { wash } = useTheme().tones[tone];
+  // Under large text the footer would fill the screen, and the tap leads to the same facts.
+  const brief = useLayout().largeText && !!onPress;
   const Frame = onPress ? Tappable : View;
   return (
     <Frame style={[styles.row, { backgroundColor: wash }]} {...(onPress && { onPress })}>
@@ -26,7 +29,7 @@ export function StandingRow({ icon, tone, title, detail, onPress }: StandingRowP
         <Text variant="small" bold>
           {title}
         </Text>
-        <Text variant="small">{detail}</Text>
+        {!brief && <Text variant="small">{detail}</Text>}
       </View>
       {onPress && <Icon name="chevron-right" />}
     </Frame>
