@@ -1,16 +1,17 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
-import { dollars } from '@outgrown/rules/money';
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { makeStyles } from '../contexts/theme';
-import { conditionName, fitLabel } from '../utils/pairWords';
+import { LARGEST_TEXT, textSize } from '../utils/textSize';
+import { tileWords } from '../utils/tileWords';
 import { Icon } from './Icon';
 import { Photo } from './Photo';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { PlainTappable, PlainText, PlainView } from './Plain';
 
 export const TILE_PHOTO_RATIO = 8 / 7;
+/** Words over the photo share its room, so they grow less than the rest. */
+const LARGEST_OVER_PHOTO = 1.4;
 
 interface PairTileProps {
   pair: PairCard;
@@ -23,86 +24,91 @@ interface PairTileProps {
 
 /** A pair's card. The heart lies over the link and not inside it, so that a screen reader reaches both. */
 export const PairTile = memo(function PairTile({ pair, saved, own, onOpen, onSave }: PairTileProps): ReactElement {
-  const { t } = useTranslation('pair');
   const styles = useStyles();
-  const gone = pair.status === 'active' ? undefined : t(`status.${pair.status}`);
-  const fit = fitLabel(pair);
-  const condition = conditionName(pair.condition);
-  const price = dollars(pair.price_cents);
-  const total = pair.shipping_cents > 0 ? t('withShipping', { total: dollars(pair.price_cents + pair.shipping_cents) }) : t('freeShipping');
+  const { gone, fit, condition, price, total, label, save } = tileWords(pair);
 
   return (
-    <View style={styles.card}>
-      <Tappable
-        role="link"
-        aria-label={[pair.title, gone, fit, pair.brand, condition, price, total].filter(Boolean).join(', ')}
-        onPress={() => onOpen(pair.id)}
-        style={styles.link}
-      >
-        <View>
-          <Photo id={pair.cover_id} style={styles.photo} />
-          {gone && (
-            <View style={styles.scrim}>
-              <Text color="onScrim" bold center>
+    <PlainView style={styles.card}>
+      <PlainTappable role="link" aria-label={label} onPress={() => onOpen(pair.id)} style={styles.link}>
+        <Photo id={pair.cover_id} style={styles.photo}>
+          <PlainView style={[styles.overPhoto, !!gone && styles.scrim]}>
+            {!!gone && (
+              <PlainText maxFontSizeMultiplier={LARGEST_OVER_PHOTO} style={styles.gone}>
                 {gone}
-              </Text>
-            </View>
-          )}
-          <Text variant="caption" bold maxFontSizeMultiplier={1.6} style={[styles.tag, styles.sizeTag]}>
-            {fit}
-          </Text>
-        </View>
-        <View style={styles.words}>
-          <Text variant="caption" color="quiet" numberOfLines={1}>
+              </PlainText>
+            )}
+            <PlainText maxFontSizeMultiplier={LARGEST_OVER_PHOTO} style={[styles.tag, styles.sizeTag]}>
+              {fit}
+            </PlainText>
+          </PlainView>
+        </Photo>
+        <PlainView style={styles.words}>
+          <PlainText lines={1} style={styles.note}>
             {pair.brand}
-          </Text>
-          <Text variant="small" color={gone ? 'quiet' : 'text'} bold numberOfLines={2} style={styles.title}>
+          </PlainText>
+          <PlainText lines={2} style={[styles.title, !!gone && styles.quiet]}>
             {pair.title}
-          </Text>
-          <View style={styles.priceRow}>
-            <Text variant="heading" color={gone ? 'quiet' : 'primary'}>
-              {price}
-            </Text>
-            <Text variant="caption">{condition}</Text>
-          </View>
-          <Text variant="caption" color="quiet">
-            {total}
-          </Text>
-        </View>
-      </Tappable>
+          </PlainText>
+          <PlainView style={styles.priceRow}>
+            <PlainText style={[styles.price, !!gone && styles.quiet]}>{price}</PlainText>
+            <PlainText style={styles.condition}>{condition}</PlainText>
+          </PlainView>
+          <PlainText style={styles.note}>{total}</PlainText>
+        </PlainView>
+      </PlainTappable>
       {own ? (
-        <Text variant="caption" color="onAccent" bold style={[styles.tag, styles.ownTag]}>
-          {t('yours')}
-        </Text>
+        <PlainText maxFontSizeMultiplier={LARGEST_OVER_PHOTO} style={[styles.tag, styles.ownTag]}>
+          {t('pair:yours')}
+        </PlainText>
       ) : (
-        <Tappable
-          role="checkbox"
-          aria-checked={saved}
-          aria-label={t('save', { title: pair.title })}
-          onPress={() => onSave(pair.id, !saved)}
-          style={styles.heart}
-        >
-          <View style={styles.heartDisc}>
+        <PlainTappable role="checkbox" aria-checked={saved} aria-label={save} onPress={() => onSave(pair.id, !saved)} style={styles.heart}>
+          <PlainView style={styles.heartDisc}>
             <Icon name={saved ? 'favorite' : 'favorite-border'} size={20} color={saved ? 'error' : 'quiet'} />
-          </View>
-        </Tappable>
+          </PlainView>
+        </PlainTappable>
       )}
-    </View>
+    </PlainView>
   );
 });
 
 const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
-  card: { flexGrow: 1, borderRadius: radius.md, backgroundColor: colors.card, ...shadow.low },
-  link: { flexGrow: 1, borderRadius: radius.md, overflow: 'hidden' },
-  photo: { width: '100%', aspectRatio: TILE_PHOTO_RATIO },
-  scrim: { ...StyleSheet.absoluteFill, justifyContent: 'center', padding: space.sm, backgroundColor: colors.scrim },
-  tag: { position: 'absolute', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.sm, overflow: 'hidden' },
-  sizeTag: { left: space.xs + 2, bottom: space.xs + 2, maxWidth: '92%', backgroundColor: colors.card },
-  ownTag: { top: space.xs + 2, right: space.xs + 2, backgroundColor: colors.accent, pointerEvents: 'none' },
-  words: { flexGrow: 1, padding: space.sm, paddingHorizontal: space.sm + 2 },
-  // Room for two lines makes rows equally high, so the list need not lay itself out again for each new one.
-  title: { flexGrow: 1, minHeight: 2 * type.small.lineHeight * PixelRatio.getFontScale(), marginBottom: space.xs },
+  card: { position: 'relative', flexGrow: 1, borderRadius: radius.md, backgroundColor: colors.card, ...shadow.low },
+  link: { flexGrow: 1, borderRadius: radius.md },
+  photo: { width: '100%', aspectRatio: TILE_PHOTO_RATIO, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  overPhoto: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', padding: space.xs + 2 },
+  scrim: { paddingTop: space.lg + space.xs, backgroundColor: colors.scrim },
+  gone: { ...textSize('body', LARGEST_OVER_PHOTO), marginVertical: 'auto', fontWeight: '600', textAlign: 'center', color: colors.onScrim },
+  tag: {
+    ...textSize('caption', LARGEST_OVER_PHOTO),
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+    fontWeight: '600',
+  },
+  sizeTag: { alignSelf: 'flex-start', color: colors.text, backgroundColor: colors.card },
+  ownTag: {
+    position: 'absolute',
+    top: space.xs + 2,
+    right: space.xs + 2,
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  words: { flexGrow: 1, paddingVertical: space.sm, paddingHorizontal: space.sm + 2 },
+  note: { ...textSize('caption'), color: colors.quiet },
+  title: {
+    ...textSize('small'),
+    flexGrow: 1,
+    // Room for two lines makes rows equally high, so the list need not lay itself out again for each new one.
+    minHeight: 2 * textSize('small').lineHeight * Math.min(PixelRatio.getFontScale(), LARGEST_TEXT),
+    marginBottom: space.xs,
+    fontWeight: '600',
+    color: colors.text,
+  },
   priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
+  price: { ...type.heading, ...textSize('heading'), color: colors.primary },
+  condition: { ...textSize('caption'), color: colors.text },
+  quiet: { color: colors.quiet },
   heart: { position: 'absolute', top: 0, right: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   heartDisc: { padding: space.xs + 2, borderRadius: radius.pill, backgroundColor: colors.card },
 }));

@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../contexts/layout';
 import { useBrowseWith } from '../../hooks/useChoices';
 import { useMoreInSize } from '../../hooks/useListing';
 import { sizePhrase } from '../../utils/pairWords';
 import { space } from '../../utils/theme';
 import { usePairTile } from './usePairTile';
+
+const TILE_WIDTH = 160;
+const WIDEST_TILE = 260;
 
 /** A strip of other pairs in this pair's size, or nothing if there are none. It reaches across a screen's side padding. */
 export function MoreInSize({ pair }: { pair: Size & { id: string } }): ReactElement | null {
@@ -16,6 +20,7 @@ export function MoreInSize({ pair }: { pair: Size & { id: string } }): ReactElem
   const others = useMoreInSize(pair);
   const tile = usePairTile();
   const browseWith = useBrowseWith();
+  const width = Math.min(TILE_WIDTH * useLayout().textScale, WIDEST_TILE);
   const size = sizePhrase(pair);
   if (others.length === 0) return null;
 
@@ -35,7 +40,7 @@ export function MoreInSize({ pair }: { pair: Size & { id: string } }): ReactElem
       </View>
       <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.tiles}>
         {others.map(other => (
-          <View key={other.id} style={styles.tile}>
+          <View key={other.id} style={{ width }}>
             {tile(other)}
           </View>
         ))}
@@ -49,5 +54,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   strip: { marginHorizontal: -space.md },
   tiles: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
-  tile: { width: 160 },
 });
