@@ -22,6 +22,7 @@ export class Acknowledged {
 }
 
 const GIVE_UP_AFTER_MS = 120_000;
+/** Node 20's fetch now and then never settles when its server dies as it connects. */
 const ONE_TRY_MS = 20_000;
 const DECISIONS = { refund: 'refunded', credit: 'credited', reject: 'completed' };
 
