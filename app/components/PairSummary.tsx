@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../contexts/layout';
 import { radius, space } from '../utils/theme';
 import { Photo } from './Photo';
 import { Tappable } from './Tappable';
@@ -25,11 +26,12 @@ export function PairSummary({
   onPress,
   children,
 }: PropsWithChildren<PairSummaryProps>): ReactElement {
+  const { largeText } = useLayout();
   const Frame = onPress ? Tappable : View;
   return (
-    <Frame style={styles.row} {...(onPress && { onPress })}>
+    <Frame style={largeText ? styles.stack : styles.row} {...(onPress && { onPress })}>
       <Photo id={photoId} style={styles.photo} />
-      <View style={styles.words}>
+      <View style={[styles.words, !largeText && styles.beside]}>
         <Text bold>{title}</Text>
         <Text variant="small" color="quiet">
           {detail}
@@ -51,6 +53,8 @@ export function PairSummary({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm + space.xs },
   photo: { width: 72, height: 72, borderRadius: radius.md },
-  words: { flex: 1, gap: 2 },
+  stack: { gap: space.sm },
+  words: { gap: 2 },
+  beside: { flex: 1 },
   amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm },
 });

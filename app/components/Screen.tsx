@@ -38,6 +38,8 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
           {scroll ? (
             <ScrollView
               ref={scrollRef}
+              // So that the arrow keys can scroll it even if it holds no control.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
               refreshControl={onRefresh && <RefreshControl {...pull} />}

@@ -83,6 +83,7 @@ function Panel(props: PropsWithChildren<SheetProps>): ReactElement {
         </View>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             style={fit}
