@@ -7,32 +7,13 @@ import { NotLoaded } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { useSignOut } from '../hooks/useAccount';
 import { useMe } from '../hooks/useMe';
-import type { TabProps } from '../navigation/routes';
 import { DeleteAccountSheet } from './profile/DeleteAccountSheet';
 import { EditProfileSheet } from './profile/EditProfileSheet';
 import { ProfileCard } from './profile/ProfileCard';
+import { Shortcuts } from './profile/Shortcuts';
 
-const SHORTCUTS = [
-  {
-    group: 'shopping',
-    rows: [
-      { screen: 'SavedPairs', icon: 'favorite' },
-      { screen: 'Orders', icon: 'receipt-long' },
-      { screen: 'SizeAlerts', icon: 'straighten' },
-      { screen: 'Addresses', icon: 'place' },
-    ],
-  },
-  {
-    group: 'selling',
-    rows: [
-      { screen: 'MyListings', icon: 'storefront' },
-      { screen: 'PayoutDetails', icon: 'account-balance' },
-    ],
-  },
-] as const;
-
-export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation('account');
   const me = useMe();
   const signOut = useSignOut();
   const [sheet, setSheet] = useState<'edit' | 'signOut' | 'delete'>();
@@ -46,13 +27,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactElement
   return (
     <Screen onRefresh={me.refetch}>
       <Card>{me.data ? <ProfileCard me={me.data} onEdit={open.edit} /> : <NotLoaded query={me} />}</Card>
-      {SHORTCUTS.map(({ group, rows }) => (
-        <MenuGroup key={group} title={t(`profile.${group}`)}>
-          {rows.map(({ screen, icon }) => (
-            <MenuRow key={screen} icon={icon} label={t(`common:screens.${screen}`)} onPress={() => navigation.navigate(screen)} />
-          ))}
-        </MenuGroup>
-      ))}
+      <Shortcuts />
       <MenuGroup title={t('profile.account')}>
         <MenuRow icon="logout" tone="neutral" label={t('profile.signOut')} onPress={open.signOut} />
         <MenuRow icon="delete-outline" tone="error" label={t('profile.delete')} onPress={open.delete} />

@@ -97,6 +97,14 @@ test('acceptance 12: Profile’s shortcuts open the saved pair and the orders', 
   }
 });
 
+test('Profile tells a seller of the pairs that wait to be shipped', async ({ server, open }) => {
+  const seller = await signUp(server);
+  await buyPair(server, await signUp(server), (await listPair(server, seller, { title: 'Boxed and waiting' })).id);
+  const page = await open(seller, '/app/profile');
+  await button(page, '1 sold pair to ship').click();
+  await expect(button(page, /Boxed and waiting/)).toBeVisible();
+});
+
 test('a name and a photo are changed on Profile, and it opens from the cache without the server', async ({ server, open }) => {
   const user = await signUp(server);
   const page = await open(user, '/app/profile');

@@ -215,3 +215,11 @@ test('a draft that has outlived its photos says so and keeps the rest, whether i
   await addPhoto(page);
   await publish(page);
 });
+
+test('an edit opened by its address ends on the changed pair', async ({ server, open }) => {
+  const seller = await signUp(server);
+  const page = await open(seller, `/app/listings/${(await listPair(server, seller)).id}/edit`);
+  await field(page, 'Title').fill('Better named');
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Better named', level: 2 })).toBeVisible();
+});
