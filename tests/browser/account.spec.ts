@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addAddress, signUp } from '../support/accounts';
+import { addAddress, beginSignIn, signUp } from '../support/accounts';
 import { buyPair, listPair } from '../support/deals';
 import { expect, test } from './support/fixtures';
 import { addPhoto, chooseSize } from './support/selling';
@@ -22,6 +22,15 @@ test('Welcome needs the age confirmation, and offers a retry while the server is
 
   const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, 'Try again').click()]);
   await expect(popup.getByLabel('Email')).toBeVisible();
+});
+
+test('a password can be shown while it is typed', async ({ open }) => {
+  const page = await open(null, `/auth/register?${beginSignIn().query}`);
+  await button(page, 'Show password').click();
+  await expect(page.getByLabel('Password')).toHaveAttribute('type', 'text');
+  await expectAccessible(page);
+  await button(page, 'Hide password').click();
+  await expect(page.getByLabel('Password')).toHaveAttribute('type', 'password');
 });
 
 test('Onboarding saves a name, a child’s size and an address, and then the shared pair opens', async ({ server, open }) => {

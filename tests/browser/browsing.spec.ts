@@ -225,6 +225,12 @@ test('no match sets an alert from the filters in one tap, and its ways out give 
   await expectPairs(page, TODDLER_8);
 });
 
+test('a wide foot with no match is offered its size in any width', async ({ visit }) => {
+  const { page } = await visit('/?size=toddler:10:wide');
+  await button(page, '1 in any width').click();
+  await expectPairs(page, ['Garden sandals']);
+});
+
 test('setting an alert that a saved size already covers switches that one on', async ({ visit }) => {
   const { page, parent } = await visit('/?size=toddler:8&brand=Vans', { sizes: [{ ...MIA, enabled: false }] });
   await button(page, 'Set an alert').click();
