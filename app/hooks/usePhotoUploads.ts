@@ -85,9 +85,5 @@ export function usePhotoUploads({ purpose, max, initialIds }: Options): PhotoUpl
     retry: () => failed.forEach(({ key, uri }) => uri && void send(key, uri)),
     remove,
     moveFirst: key => setPhotos(all => [...all.filter(photo => photo.key === key), ...all.filter(photo => photo.key !== key)]),
-    reset: to => {
-      setPhotos(stored(to));
-      setNotice(undefined);
-    },
   };
 }

@@ -26,5 +26,4 @@ export interface PhotoUploads {
   retry: () => void;
   remove: (key: string) => void;
   moveFirst: (key: string) => void;
-  reset: (ids?: string[]) => void;
 }
