@@ -13,17 +13,17 @@ interface Bodies {
   cancel: void;
 }
 
-const keyOf = (id: string): QueryKey => [...queryKeys.orders, 'one', id];
+export const orderKey = (id: string): QueryKey => [...queryKeys.orders, 'one', id];
 const pathOf = (id: string): string => `/orders/${encodeURIComponent(id)}`;
 
 export const useOrder = (id: string): UseQueryResult<Order> =>
-  useQuery({ queryKey: keyOf(id), queryFn: ({ signal }) => api.get<Order>(pathOf(id), { signal }) });
+  useQuery({ queryKey: orderKey(id), queryFn: ({ signal }) => api.get<Order>(pathOf(id), { signal }) });
 
 export function useOrderAction<Name extends keyof Bodies>(id: string, name: Name): Action<Order, Bodies[Name]> {
   const client = useQueryClient();
   return useAction({
     run: (body: Bodies[Name]) => api.post<Order>(`${pathOf(id)}/${name}`, body ?? {}),
-    onSuccess: order => client.setQueryData(keyOf(id), order),
+    onSuccess: order => client.setQueryData(orderKey(id), order),
     refreshes: [queryKeys.orders, queryKeys.payouts, queryKeys.myListings, queryKeys.listing],
     inlineError: true,
   });

@@ -11,6 +11,7 @@ import { hasCode, type ApiError } from '../utils/ApiError';
 import { expectedQuote, quoteChanges } from '../utils/quoteChanges';
 import { useAction } from './useAction';
 import { usePaymentFate, type PaymentFate } from './useInterruptedPayments';
+import { orderKey } from './useOrder';
 
 const { quote: quotes, listing, offers, orders, me, saves, browse } = queryKeys;
 const refreshes = [quotes, listing, offers, orders, me, saves, browse];
@@ -52,6 +53,8 @@ export function usePurchase(listingId: string): PurchaseState {
         { listing_id: listingId, address_id: addressId, listing_version: terms.listing_version, charged_cents: terms.charged_cents },
         terms.pair.title
       ),
+    // The order then opens with no wait.
+    onSuccess: order => client.setQueryData(orderKey(order.id), order),
     refreshes,
     inlineError: true,
   });

@@ -8,7 +8,7 @@ import { OrderDetail } from './order/OrderDetail';
 
 export function OrderScreen({ route }: StackProps<'Order'>): ReactElement {
   const order = useOrder(route.params.id);
-  useInSight(order.data ? [order.data.id] : []);
+  useInSight([route.params.id]);
   if (order.data) return <OrderDetail key={order.data.id} order={order.data} onRefresh={order.refetch} />;
   return (
     <Screen>

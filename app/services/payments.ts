@@ -1,4 +1,5 @@
 import type { Purchase } from '@outgrown/rules/api/checkout';
+import type { Order } from '@outgrown/rules/api/orders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { usePaymentStore, type OpenPayment } from '../stores/paymentStore';
 import { ApiError, hasCode } from '../utils/ApiError';
@@ -28,14 +29,14 @@ function drop(listingId: string, key: string): void {
 export const forgetPayment = (listingId: string): void => drop(listingId, prefix() + listingId);
 
 /** Pays once, now or not at all. It is noted on the device first, so that its result is still found if the reply never comes. */
-export async function sendPayment(purchase: Purchase, title: string): Promise<{ id: string }> {
+export async function sendPayment(purchase: Purchase, title: string): Promise<Order> {
   const payment: OpenPayment = { listingId: purchase.listing_id, title, sentAt: Date.now() };
   const key = prefix() + payment.listingId;
   usePaymentStore.setState({ interrupted: others(payment.listingId) });
   await AsyncStorage.setItem(key, JSON.stringify(payment));
 
   try {
-    const order = await api.post<{ id: string }>('/orders', purchase);
+    const order = await api.post<Order>('/orders', purchase);
     drop(payment.listingId, key);
     return order;
   } catch (error) {
