@@ -7,9 +7,7 @@ import type { Paged } from '../utils/loadable';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
-const SCREENS = { listing: 'Listing', offer: 'Negotiation', order: 'Order' } as const;
-/** For an item that 0.1.0 cached or showed as a banner, which has no target type. */
-const TYPE_OF_KIND = { size_match: 'listing', price_change: 'listing', offer: 'offer', order: 'order', claim: 'order' } as const;
+const SCREENS = { size_match: 'Listing', price_change: 'Listing', offer: 'Negotiation', order: 'Order', claim: 'Order' } as const;
 const refreshes = [queryKeys.inbox];
 
 export const useInbox = (): Paged<InboxItem> => usePagedQuery({ queryKey: [...queryKeys.inbox, 'items'], path: '/notifications' });
@@ -24,7 +22,7 @@ export function useOpenInboxItem(): (item: InboxItem) => void {
   return useCallback(
     item => {
       if (!item.read) markRead(item.id);
-      navigation.navigate(SCREENS[item.target_type ?? TYPE_OF_KIND[item.kind]], { id: item.target_id });
+      navigation.navigate(SCREENS[item.kind], { id: item.target_id });
     },
     [markRead, navigation]
   );

@@ -3,13 +3,12 @@ import { LIMITS } from '../limits';
 import { NOTIFICATION_KINDS } from '../states';
 import { id, moment, pageOf } from './common';
 
+/** The target is a listing for `size_match` and `price_change`, an offer for `offer`, and an order for `order` and `claim`. */
 export const inboxItem = z.object({
   id,
   user_id: id,
   kind: z.enum(NOTIFICATION_KINDS),
   target_id: id,
-  /** What to open. News of an offer or a payment opens the listing if the reader has no offer or order to open. */
-  target_type: z.enum(['listing', 'offer', 'order']),
   /** The pair's first photo. Live events leave it out. */
   cover_id: id.nullable().optional(),
   title: z.string(),

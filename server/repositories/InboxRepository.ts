@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns, inArray, not, type SQL, sql } from 'drizzle-orm';
-import type { InboxItem } from '@outgrown/rules/api/inbox';
 import type { NotificationKind } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
 import { prepared, type Slots } from '../database/prepared';
@@ -13,18 +12,13 @@ import { orders } from '../database/schema/orders';
 import type { PageRequest } from '../utils/paging';
 import { cardColumns } from './cardColumns';
 
-export type TargetType = InboxItem['target_type'];
+export type StoredItem = typeof notifications.$inferSelect;
 
-/** A new item, with the `target_type` of its news if that named one. */
-export type StoredItem = typeof notifications.$inferSelect & Pick<News, 'target_type'>;
-
-export type ShownItem = StoredItem & { target_type: TargetType; cover_id: string | null };
+export type ShownItem = StoredItem & { cover_id: string | null };
 
 export interface News {
   kind: NotificationKind;
   target_id: string;
-  /** Only for a target that is not the usual one of its kind. */
-  target_type?: TargetType;
   title: string;
   body: string;
 }
@@ -89,11 +83,7 @@ export class InboxRepository {
 
   private shown() {
     return this.database.sql
-      .select({
-        ...getTableColumns(notifications),
-        target_type: sql<TargetType>`case when ${offers.id} is not null then 'offer' when ${orders.id} is not null then 'order' else 'listing' end`,
-        cover_id: cardColumns.cover_id,
-      })
+      .select({ ...getTableColumns(notifications), cover_id: cardColumns.cover_id })
       .from(notifications)
       .leftJoin(offers, eq(offers.id, notifications.target_id))
       .leftJoin(orders, eq(orders.id, notifications.target_id))

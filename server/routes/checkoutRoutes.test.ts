@@ -1,6 +1,7 @@
 import { addAddress } from '../../tests/support/accounts';
 import { buyPair, makeOffer, purchaseOf } from '../../tests/support/deals';
-import { chargesFor, earnCredit, newTrader, SHIPMENT, type Trader } from '../../tests/support/market';
+import { chargesFor, newTrader, SHIPMENT, type Trader } from '../../tests/support/market';
+import { earnCredit } from '../../tests/support/orders';
 import { type Fate, ShakyProvider } from '../../tests/support/ShakyProvider';
 import { useTestServer } from '../../tests/support/TestServer';
 
@@ -16,7 +17,7 @@ beforeEach(async () => {
 afterEach(async () => expect(await server.services.audit.run()).toEqual([]));
 
 const pay = async (buyer: Trader, body?: object) => buyer.call('POST', '/orders', body ?? (await purchaseOf(server, buyer, pair)));
-const giveCredit = (cents: number) => earnCredit(server, ann, cents, { seller, agent: bob });
+const giveCredit = (cents: number) => earnCredit(server, ann, cents);
 const credit = async () => (await ann.get('/me')).credit_cents;
 const pairStatus = async () => (await seller.get(`/me/listings/${pair}`)).status;
 const result = () => ann.get(`/listings/${pair}/payment`);
@@ -219,7 +220,7 @@ describe('a provider that does not answer', () => {
     await provider.deliverLate();
     await passAfter({ days: 1 + days / 4 });
     expect(await charges()).toEqual([...charged(2600, true), ...charged(3600)]);
-    const told = { title: 'We’re refunding $26', kind: 'order', target_type: 'listing', target_id: pair };
+    const told = { title: 'We’re refunding $26', kind: 'price_change', target_id: pair };
     expect((await ann.get('/notifications')).items[0]).toMatchObject(told);
   });
 

@@ -33,14 +33,14 @@ describe('the inbox', () => {
     const [seller, buyer] = [await signUp(server), await signUp(server)];
     const live = await listen(server, seller);
     const pair = await listPair(server, seller);
-    await server.services.notifier.tell({ ...notice(seller, 'No offer to open'), target_id: pair.id, target_type: 'listing' });
+    await server.services.notifier.tell({ ...notice(seller, 'Now cheaper'), kind: 'price_change', target_id: pair.id });
     const offer = await makeOffer(server, buyer, pair.id, 2000);
     const order = await buyPair(server, buyer, pair.id);
 
     const targets = [
-      { target_type: 'listing', target_id: pair.id },
-      { target_type: 'offer', target_id: offer.id },
-      { target_type: 'order', target_id: order.id },
+      { kind: 'price_change', target_id: pair.id },
+      { kind: 'offer', target_id: offer.id },
+      { kind: 'order', target_id: order.id },
     ];
     for (const target of targets) expect(await live.next('notification')).toMatchObject(target);
     expect((await seller.call('POST', '/notifications/read', { target_ids: [offer.id, order.id, randomUUID()] })).status).toBe(204);

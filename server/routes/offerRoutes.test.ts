@@ -144,7 +144,7 @@ describe.each([
     expect(await titles(ann)).toEqual(['Your hold ended', 'Your hold ends soon', 'Your $30 offer was accepted']);
     expect(await titles(bob)).toEqual(['A pair you wanted is available again', 'Your offer ended']);
     expect((await saver.get('/notifications')).items).toMatchObject([
-      { title: 'A pair you wanted is available again', kind: 'offer', target_type: 'listing', target_id: pair },
+      { title: 'A pair you wanted is available again', kind: 'price_change', target_id: pair },
     ]);
   });
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { NewListing } from '@outgrown/rules/api/listings';
 import { addAddress, type Member, signUp } from './accounts';
 import { bodyOf } from './callApi';
-import { buyPair, listPair } from './deals';
+import { listPair } from './deals';
 import { uploadPhoto } from './photos';
 import type { TestServer } from './TestServer';
 
@@ -27,15 +27,6 @@ export async function newTrader(server: TestServer): Promise<Trader> {
 }
 
 export const SHIPMENT = { carrier: 'usps', tracking: '9400111201080805483016' };
-
-/** Credit as people come by it: an order of that total, a claim, and an agent's decision. */
-export async function earnCredit(server: TestServer, buyer: Member, cents: number, { seller, agent }: { seller: Trader; agent: Member }) {
-  const order = await buyPair(server, buyer, await seller.list({ price_cents: cents, shipping_cents: 0 }));
-  bodyOf(await seller.call('POST', `/orders/${order.id}/ship`, SHIPMENT), 200);
-  const claim = bodyOf(await buyer.call('POST', '/claims', { order_id: order.id, reason: 'not_shipped' }), 201);
-  await server.grantSupport(agent.id);
-  bodyOf(await agent.call('POST', `/support/claims/${claim.id}/decision`, { decision: 'credit' }), 200);
-}
 
 /** The approved charges for a pair in the provider's own records, oldest first. */
 export async function chargesFor(server: TestServer, listingId: string) {

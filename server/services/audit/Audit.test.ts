@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { buyPair, makeOffer, purchaseOf } from '../../../tests/support/deals';
-import { earnCredit, newTrader, SHIPMENT } from '../../../tests/support/market';
+import { newTrader, SHIPMENT } from '../../../tests/support/market';
+import { earnCredit } from '../../../tests/support/orders';
 import { ShakyProvider } from '../../../tests/support/ShakyProvider';
 import { useTestServer } from '../../../tests/support/TestServer';
 import { AUDIT_CHECKS, type AuditCheck } from '../../repositories/auditChecks';
@@ -10,14 +11,14 @@ const server = useTestServer({ overrides: provider.overrides });
 const ids: Record<string, string> = {};
 
 beforeAll(async () => {
-  const [seller, buyer, agent] = await Promise.all([1, 2, 3].map(() => newTrader(server)));
+  const [seller, buyer] = await Promise.all([1, 2].map(() => newTrader(server)));
   const buy = async () => (await buyPair(server, buyer, await seller.list())).id;
   const offer = async (accept: boolean) => {
     const made = await makeOffer(server, buyer, await seller.list(), 2000);
     return accept ? (await seller.call('POST', `/offers/${made.id}/accept`)).body : made;
   };
   await seller.call('PUT', '/me/payout-account', { holder_name: 'Sam Lee' });
-  await earnCredit(server, buyer, 1000, { seller, agent });
+  await earnCredit(server, buyer, 1000);
   Object.assign(ids, { buyer: buyer.id, seller: seller.id, paid: await buy(), completed: await buy(), cancelled: await buy() });
   await seller.call('POST', `/orders/${ids.cancelled}/cancel`);
   await seller.call('POST', `/orders/${ids.completed}/ship`, SHIPMENT);

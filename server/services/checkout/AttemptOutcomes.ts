@@ -73,8 +73,8 @@ export class AttemptOutcomes {
     return this.attempts.change(attempt, { ...change, ship_to: null });
   }
 
-  /** There is no order, so the item opens the pair. */
+  /** There is no order to open, and `price_change` is the kind that opens a pair. */
   private tellBuyer({ buyer_id, listing_id }: Attempt, title: string, body: string): Promise<void> {
-    return this.notifier.tell({ user_id: buyer_id, kind: 'order', target_type: 'listing', target_id: listing_id, title, body });
+    return this.notifier.tell({ user_id: buyer_id, kind: 'price_change', target_id: listing_id, title, body });
   }
 }

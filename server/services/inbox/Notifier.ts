@@ -9,8 +9,6 @@ export interface Notice extends News {
   user_id: string;
 }
 
-const USUAL_TARGETS = { size_match: 'listing', price_change: 'listing', offer: 'offer', order: 'order', claim: 'order' } as const;
-
 /** Called inside the transaction of a change: inbox items commit with it, and banners and live events follow the commit. */
 export class Notifier {
   constructor(
@@ -44,8 +42,7 @@ export class Notifier {
 
   private pushAfterCommit(items: StoredItem[]): void {
     for (const item of items) {
-      const shown = { target_type: USUAL_TARGETS[item.kind], ...item };
-      this.transactions.afterCommit(() => this.push.send(item.user_id, item.kind, item.target_id, inboxItem.encode(shown)));
+      this.transactions.afterCommit(() => this.push.send(item.user_id, item.kind, item.target_id, inboxItem.encode(item)));
     }
   }
 }

@@ -34,6 +34,6 @@ export class OfferNews {
     const words = backOnSale(listing);
     await this.notifier.tell(...lost.flatMap(offer => noticesOf(offer, { buyer: words })));
     const told = [reservation, ...lost].map(offer => offer.buyer_id);
-    await this.notifier.tellSavers({ kind: 'offer', target_type: 'listing', target_id: listing.id, title: words[0], body: words[1] }, told);
+    await this.notifier.tellSavers({ kind: 'price_change', target_id: listing.id, title: words[0], body: words[1] }, told);
   }
 }
