@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { makeOffer } from '../support/deals';
+import { spawnServer } from '../support/spawnServer';
+import { fillMarket, type BusyMarket } from './support/busyMarket';
+import { listening, pairOnSale } from './support/dealing';
+import { expect, test as base } from './support/fixtures';
+import { layoutFaults, watchActivity } from './support/inspection';
+import { axeFaults, button } from './support/steps';
+import { CLOSE, TOUR, type Step, type Walk } from './support/tour';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+const test = base.extend<object, { market: BusyMarket }>({
+  market: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const server = await spawnServer();
+      await use(await fillMarket(server));
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+});
+
+test.describe.configure({ mode: 'parallel', timeout: 300_000 });
+
+async function take(page: Page, step: Step) {
+  const sheet = page.getByRole('dialog');
+  const front = (await sheet.count()) > 0 ? sheet.last() : page;
+  if (step === CLOSE) return button(front, /^(Close|Back)$/).click();
+  if (typeof step === 'object' && 'field' in step)
+    return front.getByLabel(step.field, { exact: true }).filter({ visible: true }).fill(step.text);
+  const roles = ['button', 'checkbox', 'radio', 'switch', 'tab'] as const;
+  const named = roles.map(role => front.getByRole(role, { name: step, exact: true })).reduce((one, other) => one.or(other));
+  await named.first().click();
+}
+
+/** Gives what `inspect` finds at each stop, with the way there. */
+async function walk(page: Page, { visits }: Walk, inspect: () => Promise<string[]>) {
+  const settled = watchActivity(page);
+  const found: string[] = [];
+  for (const [path, ...steps] of visits) {
+    for (const step of [undefined, ...steps]) {
+      await (step ? take(page, step) : page.goto(path));
+      await settled();
+      if (step === CLOSE) continue;
+      const stop = `${path.slice(0, 24)} > ${typeof step === 'object' && 'field' in step ? step.field : (step ?? '')}`;
+      let faults = await inspect();
+      // A search waits a moment before it asks, so a still page may yet change. A real fault stays.
+      for (let look = 0; look < 2 && faults.length > 0; look++) faults = await settled().then(inspect);
+      found.push(...faults.map(fault => `${stop} > ${fault}`));
+    }
+  }
+  return found;
+}
+
+for (const [part, plan] of Object.entries(TOUR)) {
+  test(`${part}: axe finds nothing serious in light or dark, and every control has a role, a label and a target`, async ({
+    market,
+    open,
+  }) => {
+    const page = await open(plan(market).who, '/health', { on: market.server, viewport: SMALL_PHONE });
+    const found = await walk(page, plan(market), async () => {
+      const light = [...(await layoutFaults(page)), ...(await axeFaults(page))];
+      await page.emulateMedia({ colorScheme: 'dark' });
+      const dark = await axeFaults(page, ['color-contrast']);
+      await page.emulateMedia({ colorScheme: 'light' });
+      return [...light, ...dark.map(fault => `dark > ${fault}`)];
+    });
+    expect(found).toEqual([]);
+  });
+
+  test(`${part}: with text doubled, nothing is clipped, overlapped or out of reach`, async ({ market, open }) => {
+    const page = await open(plan(market).who, '/health', {
+      on: market.server,
+      viewport: SMALL_PHONE,
+      colorScheme: 'dark',
+      doubledText: true,
+    });
+    expect(await walk(page, plan(market), () => layoutFaults(page))).toEqual([]);
+    const sizes = await page.locator('[dir=auto], p').evaluateAll(texts => texts.map(text => getComputedStyle(text).fontSize));
+    expect(sizes).toContain('32px');
+  });
+}
+
+// No walk reaches this one, since it takes the other person's move.
+test('the sheet that says an offer has moved on is held to the same', async ({ server, open }) => {
+  const { buyer, seller, pair } = await pairOnSale(server);
+  const offer = await makeOffer(server, buyer, pair.id, 3000);
+  const page = await listening(open(seller, `/app/offers/${offer.id}`, { viewport: SMALL_PHONE, doubledText: true }));
+  const settled = watchActivity(page);
+  await button(page, /^Accept/).click();
+  await buyer.call('POST', `/offers/${offer.id}/withdraw`);
+  await expect(page.getByRole('dialog')).toContainText('took this offer back');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await settled();
+    expect([...(await layoutFaults(page)), ...(await axeFaults(page))]).toEqual([]);
+  }
+});
