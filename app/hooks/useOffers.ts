@@ -55,8 +55,15 @@ export const useCounterOffer = (offerId: string, onSuccess: (counter: Offer) => 
     inlineError: true,
   });
 
-export const useAnswerOffer = (offerId: string, answer: OfferAnswer, onSuccess: (offer: Offer) => void): Action<Offer> =>
-  useAction({ run: () => api.post<Offer>(`/offers/${offerId}/${answer}`), onSuccess, refreshes, inlineError: true });
+export function useAnswerOffer({ id, status }: Offer, answer: OfferAnswer, onSuccess: (offer: Offer) => void): Action<Offer> {
+  const params = answer === 'withdraw' ? { if_status: status } : undefined;
+  return useAction({
+    run: () => api.post<Offer>(`/offers/${id}/${answer}`, undefined, { params }),
+    onSuccess,
+    refreshes,
+    inlineError: true,
+  });
+}
 
 /** For a seller: the highest offer on their pair that waits for their answer, or else the highest of their counters. */
 export function useBestOfferOn(listingId: string, enabled: boolean): Offer | undefined {

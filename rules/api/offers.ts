@@ -5,6 +5,8 @@ import { cents, id, moment, pageQuery, person } from './common';
 import { pairCard } from './listings';
 
 export const counterOffer = z.object({ amount_cents: cents });
+/** The status that the person saw. If the offer has left it, nothing is done. */
+export const withdrawQuery = z.object({ if_status: z.enum(OFFER_STATUSES).optional() });
 export const newOffer = counterOffer.extend({ listing_id: id });
 
 /** One offer or counter in a negotiation. */

@@ -22,6 +22,15 @@ const stateOf = async (id: string) => {
 };
 const titles = async (who: Trader) => (await who.get('/notifications')).items.map(item => item.title);
 
+test('withdrawing an offer that was accepted unseen keeps the pair', async () => {
+  const id = await offer(ann, 2500);
+  await act(seller, 'accept', id);
+  const { status, body } = await act(ann, 'withdraw?if_status=pending', id);
+  expect([status, body.error.message, await stateOf(id)]).toEqual([409, 'This offer was already accepted.', 'accepted']);
+  await act(ann, 'withdraw?if_status=accepted', id);
+  expect(await stateOf(id)).toBe('withdrawn: given_up');
+});
+
 describe('making an offer', () => {
   test('acceptance 4: an offer below half the price is refused, naming the least', async () => {
     const { status, body } = await tryOffer(ann, 1500);

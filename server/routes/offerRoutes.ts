@@ -1,12 +1,11 @@
 import { idParams, pageOf } from '@outgrown/rules/api/common';
-import { counterOffer, negotiation, newOffer, offer, offersQuery, offersWaiting } from '@outgrown/rules/api/offers';
+import { counterOffer, negotiation, newOffer, offer, offersQuery, offersWaiting, withdrawQuery } from '@outgrown/rules/api/offers';
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
 const ANSWERS = [
   ['accept', 'Accept an offer, which reserves the pair'],
   ['decline', 'Decline an offer'],
-  ['withdraw', 'Withdraw your pending offer, or give up an accepted one'],
 ] as const;
 
 export function addOfferRoutes(api: Api, { negotiations, offerReader: reader }: Services): void {
@@ -43,4 +42,14 @@ export function addOfferRoutes(api: Api, { negotiations, offerReader: reader }: 
       return reader.read(params.id, userId);
     });
   }
+
+  const summary = 'Withdraw your pending offer, or give up an accepted one';
+  api.post(
+    '/offers/:id/withdraw',
+    { schema: { summary, params: idParams, querystring: withdrawQuery, response: { 200: offer } } },
+    async ({ userId, params, query }) => {
+      await negotiations.withdraw(params.id, userId, query.if_status);
+      return reader.read(params.id, userId);
+    }
+  );
 }

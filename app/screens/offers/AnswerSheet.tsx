@@ -28,7 +28,7 @@ export function AnswerSheet({ offer, answer, onClose }: AnswerSheetProps): React
     money: takeHomeText(offer.your_side, offer.amount_cents, offer.pair.shipping_cents),
     hours: OFFER_HOURS,
   };
-  const answering = useAnswerOffer(offer.id, answer, () => {
+  const answering = useAnswerOffer(offer, answer, () => {
     onClose();
     showToast({ tone: move === 'accept' ? 'success' : 'info', message: t(`confirm.${move}.done`, words) });
   });

@@ -88,8 +88,10 @@ export class Negotiations {
     return this.act(offerId, userId, 'decline', ({ listing, offer }) => this.endings.end(listing, offer, { status: 'declined' }));
   }
 
-  withdraw(offerId: string, userId: string): Promise<void> {
+  /** `seen` keeps someone who takes back an offer from giving up the pair, should it be accepted at that moment. */
+  withdraw(offerId: string, userId: string, seen?: StoredOffer['status']): Promise<void> {
     return this.act(offerId, userId, 'withdraw', async ({ listing, offer }) => {
+      if (seen && seen !== offer.status) throw wrongState('offer_moved_on', whatHappened(offer));
       const givingUp = offer.status === 'accepted';
       if (givingUp && listing.paying) throw paymentUnderWay();
       await this.endings.end(listing, offer, { status: 'withdrawn', end_reason: givingUp ? 'given_up' : null });
