@@ -31,7 +31,7 @@ export function FormSheet({ title, onClose, submit, error, note, changed, childr
   };
 
   return (
-    <Sheet visible title={title} onClose={close} footer={footer}>
+    <Sheet visible title={title} onClose={close} lasting={changed} footer={footer}>
       {children}
       <DiscardSheet visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </Sheet>

@@ -26,6 +26,8 @@ export interface SheetProps {
   tall?: boolean;
   /** Slides in from the left, at full height. */
   side?: boolean;
+  /** Outlasts a visit to another screen. */
+  lasting?: boolean;
 }
 
 /**
@@ -37,7 +39,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null
   const { bottom } = useSafeAreaInsets();
   if (!props.visible) return null;
   return (
-    <Overlay label={props.title} onClose={props.onClose}>
+    <Overlay label={props.title} onClose={props.onClose} lasting={props.lasting}>
       <View style={styles.scrim}>
         <AboveKeyboard spare={props.footer ? bottom : 0}>
           <Panel {...props} />

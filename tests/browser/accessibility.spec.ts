@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
-import { makeOffer } from '../support/deals';
+import { signUp } from '../support/accounts';
+import { buyPair, makeOffer } from '../support/deals';
 import { spawnServer } from '../support/spawnServer';
 import { fillMarket, type BusyMarket } from './support/busyMarket';
 import { listening, pairOnSale } from './support/dealing';
 import { expect, test as base } from './support/fixtures';
 import { layoutFaults, watchActivity } from './support/inspection';
-import { axeFaults, button } from './support/steps';
+import { axeFaults, button, field } from './support/steps';
 import { CLOSE, TOUR, type Step, type Walk } from './support/tour';
 
 const SMALL_PHONE = { width: 360, height: 640 };
@@ -83,19 +84,30 @@ for (const [part, plan] of Object.entries(TOUR)) {
   });
 }
 
-// No walk reaches this one, since it takes the other person's move.
-test('the sheet that says an offer has moved on is held to the same', async ({ server, open }) => {
-  const { buyer, seller, pair } = await pairOnSale(server);
-  const offer = await makeOffer(server, buyer, pair.id, 3000);
-  const page = await listening(open(seller, `/app/offers/${offer.id}`, { viewport: SMALL_PHONE, doubledText: true }));
+async function expectSound(page: Page, words: string) {
   const settled = watchActivity(page);
-  await button(page, /^Accept/).click();
-  await buyer.call('POST', `/offers/${offer.id}/withdraw`);
-  await expect(page.getByRole('dialog')).toContainText('took this offer back');
-  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toContainText(words);
+  await expect(page.getByRole('alert').filter({ has: page.getByRole('button') })).toHaveCount(0);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await settled();
     expect([...(await layoutFaults(page)), ...(await axeFaults(page))]).toEqual([]);
   }
+}
+
+test('the sheets that only another person’s move brings up pass the same checks', async ({ server, open }) => {
+  const { buyer, seller, pair } = await pairOnSale(server);
+  const offer = await makeOffer(server, buyer, pair.id, 3000);
+  const options = { viewport: SMALL_PHONE, doubledText: true };
+  const selling = await listening(open(seller, `/app/offers/${offer.id}`, options));
+  await button(selling, /^Accept/).click();
+  await buyer.call('POST', `/offers/${offer.id}/withdraw`);
+  await expectSound(selling, 'took this offer back');
+
+  const offering = await open(await signUp(server), `/l/${pair.id}`, options);
+  await button(offering, 'Make offer').click();
+  await field(offering, 'Your offer').fill('30');
+  await buyPair(server, buyer, pair.id);
+  await button(offering, 'Send offer').click();
+  await expectSound(offering, 'This pair was just sold');
 });

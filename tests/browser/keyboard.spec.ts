@@ -96,7 +96,7 @@ test('a form’s errors are alerts, and the first wrong field takes the focus', 
   await expect(field(page, 'Street address')).toHaveAttribute('aria-invalid', 'true');
 });
 
-test('a sheet does not stay over the screen that the browser’s Back opens', async ({ server, open }) => {
+test('the browser’s Back closes a sheet for good', async ({ server, open }) => {
   const page = await open(await signUp(server));
   await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
@@ -104,6 +104,9 @@ test('a sheet does not stay over the screen that the browser’s Back opens', as
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Profile').click();
+  await expect(tab(page, 'Profile')).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('with text doubled and a phone’s keyboard open, a form keeps room to type in', async ({ server, open }) => {

@@ -18,7 +18,6 @@ export async function pairOnSale(server: Reachable, fields: Partial<NewListing> 
 }
 
 export const sheet = (page: Page, title: string) => page.getByRole('dialog', { name: title });
-export const toast = (page: Page, text: string | RegExp) => page.getByRole('alert').filter({ hasText: text });
 
 /** Opens the payment sheet from Checkout, and gives the button that pays. */
 export async function readyToPay(page: Page) {
