@@ -23,6 +23,9 @@ interface PhotoProps {
   children?: ReactNode;
 }
 
+// In a browser, a photo that arrives then lays out nothing but itself. The frame already clips it.
+const FILL = { ...StyleSheet.absoluteFill, ...(Platform.OS === 'web' && { contain: 'size layout', overflow: 'visible' as const }) };
+
 export function Photo({
   id,
   size = 'thumb',
@@ -52,7 +55,7 @@ export function Photo({
           // A browser watches each lazy image on every frame, and lists mount only what is near anyway.
           loading={size === 'thumb' ? 'eager' : 'lazy'}
           draggable={false}
-          style={StyleSheet.absoluteFill}
+          style={FILL}
         />
       )}
       {children}
