@@ -10,13 +10,13 @@ interface CellProps {
   children: ReactNode;
 }
 
-/**
- * Contained, so that the browser repaints only the row that changed. It needs no `onLayout`: a row changes size only with its pairs
- * or the window, and FlashList measures after both.
- */
+// The browser then repaints only the row that changed.
+const CONTAINED: CSSProperties = { contain: 'content' };
+
+/** It needs no `onLayout`: a row changes size only with its pairs or the window, and FlashList measures after both. */
 function Cell({ ref, index, style, children }: CellProps): ReactElement {
   return (
-    <div ref={ref} data-cell={index} style={{ ...style, contain: 'content' }}>
+    <div ref={ref} data-cell={index} style={{ ...style, ...CONTAINED }}>
       {children}
     </div>
   );

@@ -5,15 +5,18 @@ import type { IconName } from '../../components/Icon';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { useSalesToShip } from '../../hooks/useOrderList';
 
-type Shortcut = 'SavedPairs' | 'Orders' | 'SizeAlerts' | 'Addresses' | 'MyListings' | 'PayoutDetails';
+type Destination = 'SavedPairs' | 'Orders' | 'SizeAlerts' | 'Addresses' | 'MyListings' | 'PayoutDetails';
+
+function Shortcut({ to, icon }: { to: Destination; icon: IconName }): ReactElement {
+  const { t } = useTranslation('common');
+  const { navigate } = useNavigation();
+  return <MenuRow icon={icon} label={t(`screens.${to}`)} onPress={() => navigate(to)} />;
+}
 
 export function Shortcuts(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const { navigate } = useNavigation();
   const toShip = useSalesToShip();
-  const row = (screen: Shortcut, icon: IconName): ReactElement => (
-    <MenuRow icon={icon} label={t(`common:screens.${screen}`)} onPress={() => navigate(screen)} />
-  );
 
   return (
     <>
@@ -28,14 +31,14 @@ export function Shortcuts(): ReactElement {
         </MenuGroup>
       )}
       <MenuGroup title={t('profile.shopping')}>
-        {row('SavedPairs', 'favorite')}
-        {row('Orders', 'receipt-long')}
-        {row('SizeAlerts', 'straighten')}
-        {row('Addresses', 'place')}
+        <Shortcut to="SavedPairs" icon="favorite" />
+        <Shortcut to="Orders" icon="receipt-long" />
+        <Shortcut to="SizeAlerts" icon="straighten" />
+        <Shortcut to="Addresses" icon="place" />
       </MenuGroup>
       <MenuGroup title={t('profile.selling')}>
-        {row('MyListings', 'storefront')}
-        {row('PayoutDetails', 'account-balance')}
+        <Shortcut to="MyListings" icon="storefront" />
+        <Shortcut to="PayoutDetails" icon="account-balance" />
       </MenuGroup>
     </>
   );
