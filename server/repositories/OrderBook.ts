@@ -23,7 +23,7 @@ export type Purchase = { id?: string } & Pick<
   | 'ship_to'
 >;
 
-export const involves = (userId: string): SQL | undefined => or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId));
+const involves = (userId: string): SQL | undefined => or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId));
 
 const addOrder = prepared((db, values: Slots<typeof orders.$inferInsert>) => db.insert(orders).values(values).returning());
 

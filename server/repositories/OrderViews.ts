@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Person } from '@outgrown/rules/api/common';
 import type { OrderRole } from '@outgrown/rules/api/orders';
@@ -9,7 +9,7 @@ import { users } from '../database/schema/accounts';
 import { transfers } from '../database/schema/money';
 import { claims, orders, reviews } from '../database/schema/orders';
 import { type Page, type PageRequest, toPage } from '../utils/paging';
-import { involves, type StoredOrder } from './OrderBook';
+import type { StoredOrder } from './OrderBook';
 import { personColumns } from './personColumns';
 
 export interface OrderView {
@@ -55,11 +55,18 @@ export class OrderViews {
     return view;
   }
 
+  /** Each role is read from its own index, so a page costs the same however many orders the user has had. */
   async ofUser(userId: string, role: OrderRole | undefined, page: PageRequest): Promise<Page<OrderView>> {
-    const theirs = role ? eq(role === 'buying' ? orders.buyer_id : orders.seller_id, userId) : involves(userId);
     const { after, order, limit } = keyset(orders.created_at, orders.id, page);
+    const idsAs = (one: OrderRole) =>
+      this.database.sql
+        .select({ id: orders.id })
+        .from(orders)
+        .where(and(eq(one === 'buying' ? orders.buyer_id : orders.seller_id, userId), after))
+        .orderBy(...order)
+        .limit(limit);
     const rows = await joined(this.database.sql)
-      .where(and(theirs, after))
+      .where(inArray(orders.id, role ? idsAs(role) : idsAs('buying').unionAll(idsAs('selling'))))
       .orderBy(...order)
       .limit(limit);
     return toPage(rows, page, view => ({ at: view.order.created_at, id: view.order.id }));
