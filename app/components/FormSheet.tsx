@@ -3,6 +3,7 @@ import { Button, type ButtonProps } from './Button';
 import { DiscardSheet } from './DiscardSheet';
 import { ErrorBanner } from './ErrorBanner';
 import { Sheet, type SheetProps } from './Sheet';
+import { UnloadGuard } from './UnloadGuard';
 
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
   submit: ButtonProps;
@@ -33,6 +34,7 @@ export function FormSheet({ title, onClose, submit, error, note, changed, childr
   return (
     <Sheet visible title={title} onClose={close} lasting={changed} footer={footer}>
       {children}
+      {changed && <UnloadGuard />}
       <DiscardSheet visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </Sheet>
   );

@@ -29,6 +29,8 @@ test('acceptance 9: a buyer reports a pair with photos, support picks credit, an
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await expectAccessible(page);
 
+  const staying = page.waitForEvent('dialog').then(question => question.dismiss());
+  await Promise.all([staying, page.evaluate(() => location.reload())]);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await expect(page.getByRole('progressbar')).toHaveCount(0);

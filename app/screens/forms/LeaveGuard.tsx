@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { DiscardSheet } from '../../components/DiscardSheet';
+import { UnloadGuard } from '../../components/UnloadGuard';
 
 interface LeaveGuardProps {
   changed: boolean;
@@ -13,14 +14,18 @@ interface LeaveGuardProps {
 export function LeaveGuard({ changed, saved, onSaved }: LeaveGuardProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  const unsaved = changed && !saved;
 
-  usePreventRemove(changed && !saved, ({ data }) => setLeaving(data.action));
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
     if (saved) leave();
   }, [saved]);
 
   return (
-    <DiscardSheet visible={!!leaving} onDiscard={() => leaving && navigation.dispatch(leaving)} onKeep={() => setLeaving(undefined)} />
+    <>
+      {unsaved && <UnloadGuard />}
+      <DiscardSheet visible={!!leaving} onDiscard={() => leaving && navigation.dispatch(leaving)} onKeep={() => setLeaving(undefined)} />
+    </>
   );
 }
