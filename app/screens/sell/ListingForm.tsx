@@ -40,7 +40,6 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
   const footer = (
     <>
       <ErrorBanner error={error} />
-      {!!options.editing?.standing.pending_offers && !error && <Banner message={t('endsOffers')} />}
       <Button label={options.editing ? t('saveChanges') : t('publish')} busy={busy} onPress={submit} />
     </>
   );
@@ -58,6 +57,7 @@ export function ListingForm(options: ListingFormOptions): ReactElement {
         {expired > 0 && <Banner tone="warning" message={t('photos.expired', { count: expired })} />}
       </Card>
       <Card title={t('sections.pair')} onLayout={measure(1)}>
+        {!!options.editing?.standing.pending_offers && <Banner message={t('endsOffers')} />}
         <PairFields form={form} />
       </Card>
       <Card title={t('sections.condition')} onLayout={measure(2)}>
