@@ -29,8 +29,10 @@ async function take(page: Page, step: Step) {
   const sheet = page.getByRole('dialog');
   const front = (await sheet.count()) > 0 ? sheet.last() : page;
   if (step === CLOSE) return button(front, /^(Close|Back)$/).click();
-  if (typeof step === 'object' && 'field' in step)
-    return front.getByLabel(step.field, { exact: true }).filter({ visible: true }).fill(step.text);
+  if (typeof step === 'object' && 'field' in step) {
+    await front.getByLabel(step.field, { exact: true }).filter({ visible: true }).fill(step.text);
+    return step.brings && front.getByText(step.brings).waitFor();
+  }
   const roles = ['button', 'checkbox', 'radio', 'switch', 'tab'] as const;
   const named = roles.map(role => front.getByRole(role, { name: step, exact: true })).reduce((one, other) => one.or(other));
   await named.first().click();
@@ -47,7 +49,7 @@ async function walk(page: Page, { visits }: Walk, inspect: () => Promise<string[
       if (step === CLOSE) continue;
       const stop = `${path.slice(0, 24)} > ${typeof step === 'object' && 'field' in step ? step.field : (step ?? '')}`;
       let faults = await inspect();
-      // A search waits a moment before it asks, so a still page may yet change. A real fault stays.
+      // A still page may yet change, as when a button wakes after a pause. A real fault stays.
       for (let look = 0; look < 2 && faults.length > 0; look++) faults = await settled().then(inspect);
       found.push(...faults.map(fault => `${stop} > ${fault}`));
     }

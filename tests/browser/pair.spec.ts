@@ -149,7 +149,7 @@ test('Saved pairs marks one that has sold, and taking a heart off can be undone'
   await expect(shown(page, 'No saved pairs yet')).toBeVisible();
 
   await page.goto(`/l/${pair.id}`);
-  await Promise.all([page.waitForResponse(`**/saves/${pair.id}`), tick(page, 'Save this pair').check()]);
+  await Promise.all([page.waitForResponse(`**/saves/${pair.id}`), tick(page, 'Save this pair').click()]);
   await page.goto('/app/saved');
   await tick(page, 'Save Dream boots').click();
   await expect(shown(page, 'No saved pairs yet')).toBeVisible();

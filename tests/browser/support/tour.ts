@@ -2,8 +2,15 @@
 import { beginSignIn, type Member } from '../../support/accounts';
 import type { BusyMarket } from './busyMarket';
 
+interface Typing {
+  field: string;
+  text: string;
+  /** Words to wait for, where the page answers only after a pause. */
+  brings?: string;
+}
+
 /** Presses the control with this name, or types into a field; what shows next is inspected. `CLOSE` leaves the sheet or screen in front. */
-export type Step = string | RegExp | { field: string; text: string } | typeof CLOSE;
+export type Step = string | RegExp | Typing | typeof CLOSE;
 export const CLOSE = Symbol('close');
 
 export interface Walk {
@@ -48,7 +55,11 @@ export const TOUR: Record<string, (market: BusyMarket) => Walk> = {
     visits: [
       ['/', ...glance('Brand', 'Condition', 'Price', 'Type', 'Width', /^Sort/), /^Maximilian/, ...glance('They’ve grown'), 'Next size up'],
       ['/', 'Size', /^Little kid,/, /Find the size/, { field: 'Foot length in inches', text: '6.5' }, CLOSE, CLOSE, /^Notifications/],
-      ['/app/search', { field: 'Search pairs', text: 'wide stride rite 10.5c under $200' }, { field: 'Search pairs', text: 'size 4' }],
+      [
+        '/app/search',
+        { field: 'Search pairs', text: 'wide stride rite 10.5c under $200', brings: 'Up to $200' },
+        { field: 'Search pairs', text: 'size 4', brings: 'Which size do you mean' },
+      ],
       [`/l/${pairs.fresh}`, ...glance(/^Enlarge photo 1/), 'Make offer', { field: 'Your offer', text: '5' }, 'Send offer'],
       [`/l/${orders.paid.listing_id}`],
       [`/l/${pairs.removed}`],
