@@ -4,6 +4,9 @@ import { rungByKey, sizeKey, type Size } from './sizes';
 export const SORTS = ['newest', 'total_asc', 'total_desc'] as const;
 export type Sort = (typeof SORTS)[number];
 
+/** The price filter's ready-made limits, in cents. */
+export const PRICE_STEPS = [1000, 1500, 2000, 3000, 5000] as const;
+
 /** One choice in the size filter. It carries its own width, so that one child's "wide" hides no other's shoes. */
 export interface SizeChoice extends Size {
   width?: Width | undefined;

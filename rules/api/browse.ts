@@ -69,6 +69,11 @@ export const pairCounts = z.object({
   shoe_type: z.partialRecord(z.enum(SHOE_TYPES), z.int()),
 });
 
+export const priceCountsQuery = browseQuery.pick({ size: true, brand: true, condition: true, width: true, shoe_type: true, q: true });
+
+/** For each of `PRICE_STEPS`, how many of the matching pairs cost that much or less. */
+export const priceCounts = z.object({ up_to: z.record(z.string(), z.int()) });
+
 /** `words` is the part of the search that was read. Searching for `q_without` removes the chip. */
 const chip = { words: z.string(), q_without: z.string() };
 
@@ -124,6 +129,7 @@ export const priceGuide = z.object({
 export type BrowseQuery = z.output<typeof browseQuery>;
 export type PairFilters = z.input<typeof pairFilters>;
 export type PairCounts = z.input<typeof pairCounts>;
+export type PriceCounts = z.input<typeof priceCounts>;
 export type SearchChip = z.input<typeof searchChip>;
 export type WayOut = z.input<typeof wayOut>;
 export type BrowsePage = z.input<typeof browsePage>;

@@ -113,6 +113,7 @@ const TABLE: Row[] = [
   ['GET /media/:id (for a claim not yet made)', [401, 404, 200, 404, 404], async () => ({ id: await uploadPhoto(server, buyer, 'claim') })],
 
   ['GET /listings', members(200)],
+  ['GET /price-counts', members(200)],
   ['GET /price-guide', members(200), () => ({ query: 'brand=Nike&size_system=toddler&condition=good' })],
   ['POST /listings (with the seller’s photo)', [401, 400, 400, 201, 400], () => ({ body: { ...PAIR, ...fields } })],
   ['GET /listings/:id', members(200), on(pair)],

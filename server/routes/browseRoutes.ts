@@ -1,4 +1,4 @@
-import { browsePage, browseQuery, priceGuide, priceGuideQuery } from '@outgrown/rules/api/browse';
+import { browsePage, browseQuery, priceCounts, priceCountsQuery, priceGuide, priceGuideQuery } from '@outgrown/rules/api/browse';
 import type { Api } from '../http/Api';
 import type { Services } from '../wiring/wireServices';
 
@@ -11,6 +11,12 @@ export function addBrowseRoutes(api: Api, { browsing, priceGuidance }: Services)
       reply.type('application/json; charset=utf-8');
       return browsing.pageJson(request.query) as never;
     }
+  );
+
+  api.get(
+    '/price-counts',
+    { schema: { summary: 'How many pairs each usual price limit leaves', querystring: priceCountsQuery, response: { 200: priceCounts } } },
+    request => browsing.priceCounts(request.query)
   );
 
   api.get(

@@ -175,6 +175,9 @@ test('a price range is read as typed or refused with its cause, and sorting coun
   await expectPairs(page, ['Trail runners', 'Puddle jumpers', 'Court classics']);
 
   await button(page, 'Price').click();
+  await tick(page, 'Up to $15, 1 pair').click();
+  await expect(button(page, 'Show 1 pair')).toBeVisible();
+  await expect(tick(page, 'Up to $20, 3 pairs')).toBeVisible();
   await field(page, 'From').fill('$12,50');
   await field(page, 'Up to').fill('9');
   await button(page, 'Show pairs').click();
@@ -245,11 +248,13 @@ test('a card says all that decides a purchase, and its heart saves the pair', as
   await expect(card(page, 'Puddle jumpers').locator('img')).toHaveAttribute('src', /size=thumb/);
 
   const saved = async () => (await parent.call('GET', '/saves')).body.items;
-  await tick(page, 'Save Puddle jumpers').check();
+  await tick(page, 'Save Puddle jumpers').click();
+  await expect(tick(page, 'Save Puddle jumpers')).toBeChecked();
   await expect.poll(saved).toMatchObject([{ title: 'Puddle jumpers' }]);
   await page.reload();
   await expect(tick(page, 'Save Puddle jumpers')).toBeChecked();
-  await tick(page, 'Save Puddle jumpers').uncheck();
+  await tick(page, 'Save Puddle jumpers').click();
+  await expect(tick(page, 'Save Puddle jumpers')).not.toBeChecked();
   await expect.poll(saved).toEqual([]);
 });
 

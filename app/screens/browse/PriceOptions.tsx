@@ -1,33 +1,39 @@
+import { PRICE_STEPS } from '@outgrown/rules/filters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
 import { MoneyField } from '../../components/MoneyField';
+import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
+import { usePriceCounts } from '../../hooks/usePriceCounts';
 import type { PriceRangeForm } from '../../hooks/usePriceRange';
-import { priceRangeLabel, type PriceRange } from '../../utils/choiceWords';
+import type { Choices } from '../../utils/choices';
+import { priceRangeLabel } from '../../utils/choiceWords';
+import { pairCount } from '../../utils/pairWords';
 import { space } from '../../utils/theme';
 
-const USUAL_LIMITS = [1000, 1500, 2000, 3000, 5000];
 const ENDS = ['min', 'max'] as const;
 
-export function PriceOptions({ price, chosen }: { price: PriceRangeForm; chosen: PriceRange }): ReactElement {
+export function PriceOptions({ price, chosen }: { price: PriceRangeForm; chosen: Choices }): ReactElement {
   const { t } = useTranslation('browse');
+  const counts = usePriceCounts(chosen);
   return (
     <>
-      <ChipRow>
-        {USUAL_LIMITS.map(max_price_cents => {
+      <View>
+        {PRICE_STEPS.map(max_price_cents => {
           const selected = chosen.min_price_cents === undefined && chosen.max_price_cents === max_price_cents;
           return (
-            <Chip
+            <OptionRow
               key={max_price_cents}
+              role="checkbox"
               label={priceRangeLabel({ max_price_cents })}
+              detail={counts && pairCount(counts[max_price_cents] ?? 0)}
               selected={selected}
               onPress={() => price.choose(selected ? {} : { max_price_cents })}
             />
           );
         })}
-      </ChipRow>
+      </View>
       <View style={styles.ends}>
         {ENDS.map(end => (
           <MoneyField

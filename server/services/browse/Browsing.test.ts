@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { pairCard, type PairCard } from '@outgrown/rules/api/listings';
-import { SORTS } from '@outgrown/rules/filters';
+import { PRICE_STEPS, SORTS } from '@outgrown/rules/filters';
 import { CONDITIONS, SHOE_TYPES, WIDTHS } from '@outgrown/rules/listing';
 import { LADDER } from '@outgrown/rules/sizes';
 import { signUp, type Member } from '../../../tests/support/accounts';
@@ -131,6 +131,15 @@ test(
   () => holdsToBruteForce(SEED, 120),
   120_000
 );
+
+test('each price limit’s count equals brute force, whatever price is chosen', () => {
+  const property = fc.asyncProperty(wishes, async wish => {
+    const { up_to } = bodyOf(await buyer.call('GET', listingsPath(wish).replace('/listings', '/price-counts')), 200);
+    const within = max_price_cents => bruteForce(pairs.values(), { ...wish, min_price_cents: undefined, max_price_cents }).counts.total;
+    expect(up_to).toEqual(Object.fromEntries(PRICE_STEPS.map(limit => [limit, within(limit)])));
+  });
+  return fc.assert(property, { seed: SEED, numRuns: 60, unbiased: true });
+});
 
 test.each(SORTS)('paging by %s reaches every pair once', async sort => {
   const seen: string[] = [];

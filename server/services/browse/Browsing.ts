@@ -1,13 +1,17 @@
-import type { BrowseQuery } from '@outgrown/rules/api/browse';
+import type { BrowseQuery, PairFilters, PriceCounts } from '@outgrown/rules/api/browse';
+import { countByPrice } from './countByPrice';
 import { countsJson } from './countsJson';
 import { cursorAt, standingAt } from './cursor';
 import { findPairs } from './findPairs';
 import type { IndexFollower } from './IndexFollower';
+import type { PairIndex } from './pairIndex/PairIndex';
 import { chipsOf } from './search/chipsOf';
-import { runSearch } from './search/runSearch';
+import { runSearch, type Search } from './search/runSearch';
 import { select } from './Selection';
 import { tally } from './tally';
 import { waysOut } from './waysOut';
+
+const searchOf = ({ vocabulary }: PairIndex, { q }: PairFilters): Search | undefined => (q?.trim() ? runSearch(vocabulary, q) : undefined);
 
 export class Browsing {
   constructor(private readonly follower: IndexFollower) {}
@@ -16,7 +20,7 @@ export class Browsing {
   async pageJson({ sort, cursor, limit, counts, ...filters }: BrowseQuery): Promise<string> {
     const after = cursor === undefined ? undefined : standingAt(sort, cursor);
     const index = await this.follower.current();
-    const search = filters.q?.trim() ? runSearch(index.vocabulary, filters.q) : undefined;
+    const search = searchOf(index, filters);
     const selection = select(index, filters, search);
     const counted = counts === 'true' ? tally(index, selection) : undefined;
 
@@ -31,5 +35,11 @@ export class Browsing {
     if (search) json += `,"understood":${JSON.stringify(chipsOf(search))}`;
     if (counted?.total === 0) json += `,"ways_out":${JSON.stringify(waysOut(index, filters, search))}`;
     return `${json}}`;
+  }
+
+  /** Apart from a page's counts, since they take a pass of their own and only the open price filter shows them. */
+  async priceCounts(filters: PairFilters): Promise<PriceCounts> {
+    const index = await this.follower.current();
+    return countByPrice(index, filters, searchOf(index, filters));
   }
 }
