@@ -10,6 +10,7 @@ import type { Sessions } from '../accounts/Sessions';
 type Delivery = [userId: string, event: keyof LiveEvents, payload: unknown];
 
 const SESSIONS_A_QUERY = 1000;
+const GATHER_MS = 10;
 
 /** Socket.IO. A socket's rooms, its user's id and its session's hash, come from its token alone; clients send nothing. */
 export class LiveSockets {
@@ -44,14 +45,14 @@ export class LiveSockets {
     this.io = io;
   }
 
-  /** Events of one turn travel to the other servers as one message: a new pair can match thousands of alerts. */
+  /** Events that are close together travel to the other servers as one message, since each message costs a query. */
   emit<E extends keyof LiveEvents>(userId: string, event: E, payload: Parameters<LiveEvents[E]>[0]): void {
     if (this.outbox.push([userId, event, payload]) > 1) return;
-    setImmediate(() => {
+    setTimeout(() => {
       const deliveries = this.outbox.splice(0);
       this.deliverHere(deliveries);
       if (this.pool) this.io?.serverSideEmit('deliver', deliveries);
-    });
+    }, GATHER_MS);
   }
 
   /** Catches what `onEnd` cannot: a session that expired, or ended while its socket connected or the servers were out of touch. */
