@@ -10,7 +10,7 @@ export interface Layout {
   height: number;
   /** A tablet or a desktop window. */
   wide: boolean;
-  /** Columns in a grid of pairs. */
+  /** Columns in a grid of pairs. Large text halves them, so that a card has room for a whole word. */
   columns: number;
   /** How many times its usual size text is drawn. */
   textScale: number;
@@ -22,7 +22,8 @@ export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const passed = BREAKPOINTS.filter(breakpoint => width >= breakpoint).length;
   const textScale = Math.min(fontScale * browserTextScale, LARGEST_TEXT);
-  return { width, height, wide: passed > 0, columns: 2 + passed, textScale, largeText: textScale > 1.4 };
+  const largeText = textScale > 1.4;
+  return { width, height, wide: passed > 0, columns: Math.ceil((2 + passed) / (largeText ? 2 : 1)), textScale, largeText };
 }
 
 export const AboveTabBar = createContext(false);
