@@ -86,6 +86,7 @@ export const searchChip = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('size_group'), ...chip, size_system: z.enum(SIZE_SYSTEMS) }),
   z.object({ kind: z.literal('width'), ...chip, width: z.enum(WIDTHS) }),
+  z.object({ kind: z.literal('condition'), ...chip, conditions: z.array(z.enum(CONDITIONS)) }),
   z.object({ kind: z.literal('price'), ...chip, min_price_cents: cents.optional(), max_price_cents: cents.optional() }),
   z.object({ kind: z.literal('brand'), ...chip, brand: z.string() }),
   z.object({ kind: z.literal('spelling'), ...chip, corrected: z.string() }),

@@ -15,11 +15,22 @@ test('a search shows what it understood, and removing a chip takes its words out
   await searchBox(page).fill('carter’s');
   await expectPairs(page, ['First walkers']);
 
+  await searchBox(page).fill('like new nikes');
+  await expectPairs(page, ['Trail runners']);
+  await expect(button(page, /^Remove/)).toContainText(['Like new', 'Nike']);
+
   await searchBox(page).fill('sketchers 11c');
   await expectPairs(page, ['Twinkle toes']);
   await button(page, 'Remove Skechers').click();
   await expect(searchBox(page)).toHaveValue('11c');
   await expect(button(page, /^Remove/)).toHaveText([/Little kid 11/]);
+});
+
+test('a bare number that finds nothing as text is offered as a size', async ({ visit }) => {
+  const { page } = await visit('/app/search?q=vans%208.5');
+  await button(page, '1 in toddler 8.5').click();
+  await expectPairs(page, ['Checkerboard slip-ons']);
+  await expect(searchBox(page)).toHaveValue('vans');
 });
 
 test('a number that names two sizes is asked about', async ({ visit }) => {

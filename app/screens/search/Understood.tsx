@@ -8,7 +8,7 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import type { PairResults } from '../../hooks/usePairResults';
 import { priceRangeLabel } from '../../utils/choiceWords';
-import { groupName, pairCount, sizeLabel, sizePhrase, widthName } from '../../utils/pairWords';
+import { conditionName, groupName, pairCount, sizeLabel, sizePhrase, widthName } from '../../utils/pairWords';
 import { space } from '../../utils/theme';
 import { ChipSection } from './ChipSection';
 
@@ -20,6 +20,8 @@ function labelOf(chip: SearchChip, t: TFunction<'browse'>): string {
       return groupName(chip.size_system);
     case 'width':
       return widthName(chip.width);
+    case 'condition':
+      return chip.conditions.length > 1 ? t('search.unworn') : conditionName(chip.conditions[0]!);
     case 'price':
       return priceRangeLabel(chip);
     case 'brand':

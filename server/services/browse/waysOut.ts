@@ -1,8 +1,8 @@
 import type { PairFilters, WayOut } from '@outgrown/rules/api/browse';
 import { readSizeChoice, sizeChoiceKey, type SizeChoice } from '@outgrown/rules/filters';
-import { sizeKey, stepFrom } from '@outgrown/rules/sizes';
+import { sizeKey, stepFrom, type Size } from '@outgrown/rules/sizes';
 import type { PairIndex } from './pairIndex/PairIndex';
-import { rewritten, wordsIn } from './search/readSearch';
+import { readSearch, rewritten, wordsIn } from './search/readSearch';
 import { runSearch, type Search } from './search/runSearch';
 import { select } from './Selection';
 import { tally } from './tally';
@@ -31,6 +31,26 @@ function soughtSizes(filters: PairFilters, search: Search | undefined): { sizes:
   };
 }
 
+const inSize = (filters: PairFilters, { size_system, size_value }: Size, width: SizeChoice['width']): Uncounted => ({
+  kind: 'near_size',
+  size_system,
+  size_value,
+  filters: { ...filters, size: [sizeChoiceKey({ size_system, size_value, width })] },
+});
+
+/** A bare number is text, as in "Jordan 4". When that finds nothing, as "nike 8" may not, the last one was probably a size. */
+function numberAsSize(filters: PairFilters, search: Search | undefined): Uncounted[] {
+  if (!search || search.rungs) return [];
+  const { text } = search.reading;
+  const start = [...text.matchAll(/(?<=^| )(?!1\/2)\d\d?(?!\d)/g)].at(-1)?.index;
+  if (start === undefined) return [];
+  const reading = readSearch(`${text.slice(0, start)}size ${text.slice(start)}`);
+  const size = reading.parts.find(part => part.kind === 'size');
+  if (!size) return [];
+  const q = rewritten(reading, [size]) || undefined;
+  return size.rungs.slice(0, MOST_SIZES_TRIED).map(rung => inSize({ ...filters, q }, rung, search.width));
+}
+
 function nearSizes(filters: PairFilters, sizes: SizeChoice[], q: string | undefined): Uncounted[] {
   const tried = new Set(sizes.map(sizeKey));
   const near = NEAR_STEPS.flatMap(steps =>
@@ -38,10 +58,7 @@ function nearSizes(filters: PairFilters, sizes: SizeChoice[], q: string | undefi
       const rung = stepFrom(size, steps);
       if (!rung || tried.has(rung.key)) return [];
       tried.add(rung.key);
-      const { size_system, size_value } = rung;
-      return [
-        { kind: 'near_size', size_system, size_value, filters: { ...filters, q, size: [sizeChoiceKey({ ...rung, width: size.width })] } },
-      ];
+      return [inSize({ ...filters, q }, rung, size.width)];
     })
   );
   return near.slice(0, MOST_SIZES_TRIED);
@@ -90,7 +107,7 @@ export function waysOut(index: PairIndex, filters: PairFilters, search: Search |
   };
 
   const { sizes, q } = soughtSizes(filters, search);
-  const near = counted(nearSizes(filters, sizes, q), MOST_NEAR_SIZES);
+  const near = counted([...numberAsSize(filters, search), ...nearSizes(filters, sizes, q)], MOST_NEAR_SIZES);
   const ways = [...near, ...counted(loosenings(filters, search), MOST_WAYS - near.length)];
   const sizeOnly: Uncounted[] = sizes.length > 0 ? [{ kind: 'size_only', filters: { size: sizes.map(sizeChoiceKey) } }] : [];
   return ways.length > 0 ? ways : counted([...sizeOnly, { kind: 'everything', filters: {} }], 1);

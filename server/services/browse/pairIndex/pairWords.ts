@@ -1,4 +1,4 @@
-import type { ShoeType } from '@outgrown/rules/listing';
+import type { Condition, ShoeType } from '@outgrown/rules/listing';
 import type { SizeSystem } from '@outgrown/rules/sizes';
 import { plainWords } from '@outgrown/rules/text';
 import type { Shelf } from './shelves';
@@ -7,6 +7,7 @@ import type { Shelf } from './shelves';
 export const MARK = '\0';
 export const brandMark = (key: string): string => `${MARK}b${key}`;
 export const groupMark = (system: SizeSystem): string => `${MARK}g${system}`;
+export const conditionMark = (condition: Condition): string => `${MARK}c${condition}`;
 
 const TYPE_WORDS: Record<ShoeType, string[]> = {
   sneakers: ['sneakers'],
@@ -24,7 +25,7 @@ const TYPE_WORDS: Record<ShoeType, string[]> = {
 export const symbolsOf = (text: string): string[] => text.match(/[\p{S}\p{P}]/gu) ?? [];
 
 /** All that a search can find a pair by. */
-export function pairWords(title: string, brandKey: string, { shoe_type, size_system }: Shelf): Set<string> {
+export function pairWords(title: string, brandKey: string, { shoe_type, size_system, condition }: Shelf): Set<string> {
   const brand = plainWords(brandKey);
   const words = [
     ...plainWords(title),
@@ -33,6 +34,7 @@ export function pairWords(title: string, brandKey: string, { shoe_type, size_sys
     ...TYPE_WORDS[shoe_type],
     brandMark(brandKey),
     groupMark(size_system),
+    conditionMark(condition),
   ];
   return new Set(brand.length > 1 ? [...words, brand.join('')] : words);
 }

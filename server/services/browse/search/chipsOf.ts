@@ -17,6 +17,8 @@ export function chipsOf({ reading, corrected }: Search): SearchChip[] {
         return [{ kind: 'width', ...source, width: 'wide' }];
       case 'size_group':
         return [{ kind: 'size_group', ...source, size_system: part.size_system }];
+      case 'condition':
+        return [{ kind: 'condition', ...source, conditions: part.conditions }];
       case 'price':
         return [{ kind: 'price', ...source, min_price_cents: part.min_price_cents, max_price_cents: part.max_price_cents }];
       case 'size': {

@@ -1,3 +1,4 @@
+import type { Condition } from '@outgrown/rules/listing';
 import { readAmount } from '@outgrown/rules/money';
 import { sizesAbout } from '@outgrown/rules/sizeFinder';
 import { LADDER, type Rung, type SizeSystem } from '@outgrown/rules/sizes';
@@ -7,12 +8,15 @@ export type Meaning =
   | { kind: 'size'; rungs: Rung[]; wide: boolean }
   | { kind: 'size_group'; size_system: SizeSystem }
   | { kind: 'width' }
+  | { kind: 'condition'; conditions: Condition[] }
   | { kind: 'price'; min_price_cents?: number; max_price_cents?: number };
+
+type Parts = Record<string, string | undefined>;
 
 export interface Phrase {
   pattern: RegExp;
   /** Undefined leaves the match as text. */
-  read(parts: Record<string, string | undefined>): Meaning | undefined;
+  read(parts: Parts): Meaning | undefined;
 }
 
 const r = String.raw;
@@ -22,16 +26,26 @@ const phrase = (pattern: string, read: Phrase['read']): Phrase => ({
   read,
 });
 
-const NUMBER = r`(?<whole>\d{1,2})(?:(?<half>[.,]5| ?½|[ -]1[/⁄]2)|[.,]0)?`;
+const VALUE = (name: string): string => r`(?<${name}>\d{1,2})(?:(?<${name}Half>[.,]5| ?½|[ -]1[/⁄]2)|[.,]0)?`;
+/** One size, or two: "8-9" and "8/9" take in the half size between them, and "8 or 9" does not. */
+const NUMBER = r`${VALUE('first')}(?:(?:[-–/]| to |(?<or> or ))${VALUE('last')})?`;
 const SIZE_WORD = r`(?:sizes?|sz)[.:]? ?`;
 const LEAD = r`(?:${SIZE_WORD})?(?:us ?)?`;
-const WIDE = r`(?<wide> ?x?w)?`;
+/** A label gives the usual width as M. */
+const WIDE = r`(?:(?<wide> ?x?w)| ?m)?`;
 const KIDS = r`kid['’]?s?['’]?`;
 const GROUP = r`(?<group>toddler['’]?s?|infant|baby|youth|junior|(?<!(?:ten|10) )little(?:[ -]?${KIDS})?|big(?:[ -]?${KIDS})?|${KIDS}|child(?:ren)?['’]?s?)`;
 const REGION = r`(?<region>eur?o?|european|uk)`;
 const AMOUNT = (name: string): string => r`\$? ?(?<${name}>\d{1,6}(?:[.,]\d{1,2})?)(?: ?(?:\$|dollars?|bucks|usd))?`;
 
-const valueOf = ({ whole, half }: Record<string, string | undefined>): number => Number(whole) + (half ? 0.5 : 0);
+function valuesOf(parts: Parts): number[] {
+  const valueOf = (name: string): number => Number(parts[name]) + (parts[`${name}Half`] ? 0.5 : 0);
+  const first = valueOf('first');
+  const last = parts.last ? valueOf('last') : first;
+  // Sizes start again after 13.5, so "13/1" falls.
+  return parts.or || last < first ? [first, last] : Array.from({ length: (last - first) * 2 + 1 }, (_, halves) => first + halves / 2);
+}
+
 const numbered = (value: number): Rung[] => LADDER.filter(rung => rung.size_value === value);
 
 /** A number can stand twice on the ladder: first on the child scale (C), then on the youth scale (Y). */
@@ -50,12 +64,18 @@ function inGroup(value: number, group: string): Rung[] {
 
 const converted = (value: number, region: 'eu' | 'uk'): Rung[] => sizesAbout(region, value).sizes ?? [];
 
-const size = (rungs: Rung[], wide?: string): Meaning => ({ kind: 'size', rungs, wide: !!wide });
-const byRegion: Phrase['read'] = parts => size(converted(valueOf(parts), /uk/i.test(parts.region!) ? 'uk' : 'eu'), parts.wide);
-const byGroup: Phrase['read'] = parts => size(inGroup(valueOf(parts), parts.group!), parts.wide);
-const byLetter: Phrase['read'] = parts => size(onScale(valueOf(parts), /[yj]/i.test(parts.letter!) ? 'youth' : 'child'), parts.wide);
+const size = (parts: Parts, rungsOf: (value: number) => Rung[]): Meaning => ({
+  kind: 'size',
+  rungs: [...new Set(valuesOf(parts).flatMap(rungsOf))],
+  wide: !!parts.wide,
+});
+const byRegion: Phrase['read'] = parts => size(parts, value => converted(value, /uk/i.test(parts.region!) ? 'uk' : 'eu'));
+const byGroup: Phrase['read'] = parts => size(parts, value => inGroup(value, parts.group!));
+const byLetter: Phrase['read'] = parts => size(parts, value => onScale(value, /[yj]/i.test(parts.letter!) ? 'youth' : 'child'));
 const byNumberIfAny: Phrase['read'] = parts =>
-  numbered(valueOf(parts)).length > 0 ? size(numbered(valueOf(parts)), parts.wide) : undefined;
+  valuesOf(parts).every(value => numbered(value).length > 0) ? size(parts, numbered) : undefined;
+// No US size is as high as 28, so that one was read from a European tag.
+const byNumber: Phrase['read'] = parts => size(parts, value => (value >= LADDER[0]!.eu ? converted(value, 'eu') : numbered(value)));
 
 const byPrice: Phrase['read'] = ({ least, most }) => {
   const [low, high] = [least && readAmount(least).cents, most && readAmount(most).cents] as (number | undefined)[];
@@ -79,16 +99,21 @@ export const NUMBER_PHRASES: readonly Phrase[] = [
   phrase(r`${LEAD}${GROUP}[ :]*${LEAD}${NUMBER}${WIDE}`, byGroup),
   // Models that go by a small number: "Jordan 4 toddler" names no size.
   phrase(r`(?<!(?:jordans?|retro|force|aj) )${LEAD}${NUMBER}${WIDE} \(?${GROUP}(?<!little|big)\)?`, byGroup),
-  phrase(r`(?:${SIZE_WORD}(?:us ?)?|us ?)${NUMBER}${WIDE}`, parts => {
-    const value = valueOf(parts);
-    // No US size is this high, so "size 28" was read from a European tag.
-    return size(value >= LADDER[0]!.eu ? converted(value, 'eu') : numbered(value), parts.wide);
-  }),
-  phrase(r`${NUMBER}(?<wide>x?w)`, byNumberIfAny),
+  phrase(r`(?:${SIZE_WORD}(?:us ?)?|us ?)${NUMBER}${WIDE}`, byNumber),
+  // "4 w/ box" is not wide.
+  phrase(r`${NUMBER}(?<wide> ?x?w)(?!/)`, byNumberIfAny),
   phrase(r`^${NUMBER}(?=$| (?:extra )?wide$)`, byNumberIfAny),
 ];
 
+const inCondition = (pattern: string, ...conditions: Condition[]): Phrase => phrase(pattern, () => ({ kind: 'condition', conditions }));
+
 export const WORD_PHRASES: readonly Phrase[] = [
+  inCondition(r`(?:brand )?new (?:with|in) (?:the )?box|b?nib|nwb`, 'new_with_box'),
+  inCondition(r`(?:brand )?new,? (?:without|no) (?:box|tags?)|nwo[bt]`, 'new_no_box'),
+  inCondition(r`(?:brand )?new with tags?|b?nwt|brand[ -]new(?! bal)|never worn|unworn`, 'new_with_box', 'new_no_box'),
+  inCondition(r`like[ -]new(?! bal)(?: condition)?|euc`, 'like_new'),
+  inCondition(r`good condition|guc`, 'good'),
+  inCondition(r`fair condition`, 'fair'),
   phrase(r`(?:extra[ -]?)?wide(?:[ -](?:width|fit|feet))?`, () => ({ kind: 'width' })),
   phrase(r`(?<group>toddler['’]?s?|(?:little|big)[ -]?${KIDS})`, ({ group = '' }) => ({
     kind: 'size_group',

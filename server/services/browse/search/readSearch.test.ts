@@ -7,6 +7,7 @@ import { runSearch } from './runSearch';
 function describePart(part: Part) {
   if (part.kind === 'size') return `[${part.rungs.map(sizeName).join('|')}${part.wide ? ' wide' : ''}]`;
   if (part.kind === 'price') return `[${part.min_price_cents ?? ''}..${part.max_price_cents ?? ''}]`;
+  if (part.kind === 'condition') return `[${part.conditions.join('|')}]`;
   if (part.kind === 'size_group') return `[${part.size_system}]`;
   return part.kind === 'word' ? part.word : part.kind === 'brand' ? `[${part.brand}]` : '[wide]';
 }
@@ -28,6 +29,8 @@ const MEANINGS = {
     'US 8C',
     'toddler 8c',
     '8.0',
+    'US 8M',
+    'toddler 8 m',
   ],
   '[little kid 11]': [
     '11C',
@@ -47,9 +50,21 @@ const MEANINGS = {
   '[little kid 2]': ['2Y', 'J2', 'youth 2', 'little kid 2', 'big kid 2'],
   '[big kid 4]': ['4Y', 'big kid 4', 'youth 4', 'Big Kids 4', 'size 4 youth'],
   '[toddler 4|big kid 4]': ['4', ' 4 ', 'size 4', 'sz 4', 'kids size 4'],
-  '[toddler 8 wide]': ['8w', '8CW', 'toddler 8 W', 'size 8xw'],
+  '[toddler 8 wide]': ['8w', '8 XW', '8CW', 'toddler 8 W', 'size 8xw'],
   '[toddler 8] [wide]': ['8 wide', '8c wide', 'toddler 8, wide fit'],
   '[toddler 8] [toddler 9]': ['8c or 9c', '8C/9C'],
+  '[toddler 8|toddler 8.5|toddler 9]': ['8-9', '8/9', 'toddler 8-9', 'size 8 to 9', 'C8/9', '8–9c'],
+  '[toddler 8|toddler 9]': ['size 8 or 9', '8 or 9 toddler'],
+  '[little kid 13|little kid 1]': ['little kid 13/1'],
+  '[like_new] [Nike]': ['like new nike', 'Like-New Nikes', 'EUC nike'],
+  '[new_with_box]': ['new in box', 'brand new with the box', 'NIB'],
+  '[new_no_box]': ['new, no box', 'new without tags', 'nwob'],
+  '[new_with_box|new_no_box]': ['brand new', 'never worn', 'NWT', 'new with tags'],
+  '[good] boots': ['good condition boots', 'GUC boots'],
+  'like [New Balance]': ['like new balance'],
+  '[like_new] [New Balance]': ['like new new balance'],
+  '[Jordan] 4 w box': ['jordan 4 w/ box'],
+  '0 6 months': ['0-6 months'],
   '[]': ['8Y', 'size 15', 'EU 50'],
   '[..2000]': ['under $20', 'Under 20', 'below $20.00', 'less than 20 dollars', '<$20', '< 20', '$20 or less', 'max $20', 'up to 20$'],
   '[..1250]': ['under $12.50', 'under 12,50'],

@@ -3,7 +3,7 @@ import { brandKey } from '@outgrown/rules/brands';
 import type { Width } from '@outgrown/rules/listing';
 import type { Rung } from '@outgrown/rules/sizes';
 import { plainWords } from '@outgrown/rules/text';
-import { brandMark, groupMark } from '../pairIndex/pairWords';
+import { brandMark, conditionMark, groupMark } from '../pairIndex/pairWords';
 import type { Vocabulary } from '../pairIndex/Vocabulary';
 import { readSearch, wordsIn, type Part, type Reading } from './readSearch';
 import { corrections, formsOf, halves, wordsMatching } from './wordMatching';
@@ -67,8 +67,9 @@ export function runSearch(vocabulary: Vocabulary, typed: string): Search {
     else if (part.kind === 'price') {
       search.leastPrice = Math.max(search.leastPrice ?? 0, part.min_price_cents ?? 0);
       search.mostPrice = Math.min(search.mostPrice ?? Infinity, part.max_price_cents ?? Infinity);
-    } else if (part.kind === 'size_group') {
-      required.push(vocabulary.pairsWith([groupMark(part.size_system)]).union(mentioning(vocabulary, wordsIn(reading, part))));
+    } else if (part.kind === 'size_group' || part.kind === 'condition') {
+      const marks = part.kind === 'condition' ? part.conditions.map(conditionMark) : [groupMark(part.size_system)];
+      required.push(vocabulary.pairsWith(marks).union(mentioning(vocabulary, wordsIn(reading, part))));
     } else if (part.kind === 'brand') {
       const pairs = pairsOfBrand(vocabulary, part.brand, wordsIn(reading, part));
       required.push(part.orPrevious ? pairs.union(required.pop()!) : pairs);

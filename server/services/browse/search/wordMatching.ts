@@ -4,6 +4,14 @@ import type { Vocabulary } from '../pairIndex/Vocabulary';
 const SHORTEST_CORRECTED = 3;
 const SHORTEST_CORRECTED_BEGINNING = 5;
 const SHORTEST_HALF = 3;
+/** Spelt as meant, though no pair on sale may have them: "boy" is no slip for Bogs. */
+const NO_SLIP = /^(boys?|girls?|baby|like|used)$/;
+/** What parents call a type of shoe, where that is more than one slip from its name. */
+const OTHER_NAMES: [typed: RegExp, name: string][] = [
+  [/^sandles?$/, 'sandals'],
+  [/^(trainers?|tennis|runners|kicks)$/, 'sneakers'],
+  [/^(well(y|ies|ingtons?)|galoshes|gumboots?)$/, 'rainboots'],
+];
 
 /** The word with its singular or plural, where that is more than a longer ending. */
 export function formsOf(word: string): string[] {
@@ -44,7 +52,9 @@ function oneSlipFrom(typed: string, word: string, whole: boolean): boolean {
 
 /** The known words one slip from `typed`, commonest first. A number is never corrected: a 574 is not a 575. */
 export function corrections(vocabulary: Vocabulary, typed: string): string[] {
-  if (typed.length < SHORTEST_CORRECTED || /\d/.test(typed)) return [];
+  if (typed.length < SHORTEST_CORRECTED || /\d/.test(typed) || NO_SLIP.test(typed)) return [];
+  const name = OTHER_NAMES.find(([other]) => other.test(typed))?.[1];
+  if (name) return [name];
   const forms = formsOf(typed);
   const [first, second, mark] = [typed.charCodeAt(0), typed.charCodeAt(1), MARK.charCodeAt(0)];
   // One slip leaves one of the first two letters among the word's first two.
