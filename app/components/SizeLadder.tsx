@@ -15,7 +15,7 @@ interface SizeLadderProps {
   onPick: (size: Rung) => void;
   multiple?: boolean;
   counts?: SizeCounts;
-  /** The group that starts open. One stays open from then on. */
+  /** The group that is open until one is touched. It may come late, as saved sizes do. */
   firstOpen?: SizeSystem;
 }
 
@@ -23,7 +23,12 @@ interface SizeLadderProps {
 export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: SizeLadderProps): ReactElement {
   const { t } = useTranslation('pair');
   const styles = useStyles();
-  const [open, setOpen] = useState(firstOpen);
+  const [touched, setTouched] = useState<SizeSystem>();
+  const open = touched ?? firstOpen;
+  const pick = (rung: Rung): void => {
+    setTouched(rung.size_system);
+    onPick(rung);
+  };
 
   return (
     <View>
@@ -42,7 +47,7 @@ export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: Size
             <Tappable
               aria-expanded={open === system}
               aria-label={[groupName(system), hint, total !== undefined && pairCount(total)].filter(Boolean).join(', ')}
-              onPress={() => setOpen(system)}
+              onPress={() => setTouched(system)}
               style={[styles.groupRow, picked.length > 0 && styles.groupChosen]}
             >
               <View style={styles.words}>
@@ -67,7 +72,7 @@ export function SizeLadder({ chosen, onPick, multiple, counts, firstOpen }: Size
                     role={multiple ? 'checkbox' : 'radio'}
                     chosen={chosen.some(size => sizeKey(size) === rung.key)}
                     count={counts && (counts[rung.key] ?? 0)}
-                    onPress={() => onPick(rung)}
+                    onPress={() => pick(rung)}
                   />
                 ))}
               </View>

@@ -93,6 +93,16 @@ test('the ladder opens at a child’s own group, and a wide foot is named wherev
   await expect(button(page, /^Big kid, Chosen: 4 wide/)).toBeVisible();
 });
 
+test('beside the grid, the ladder opens at a child’s group once the saved sizes come, and stays where it was last used', async ({
+  visit,
+}) => {
+  const { page } = await visit('/', { sizes: [{ label: 'Theo', size_system: 'big_kid', size_value: 4 }], width: 820 });
+  await expect(tick(page, 'Big kid 4, 2 pairs')).toBeVisible();
+  await page.goto('/?size=toddler:8');
+  await tick(page, /^Toddler 8,/).click();
+  await expect(tick(page, /^Toddler 8,/)).not.toBeChecked();
+});
+
 test('alerts for two brands in one size share a chip', async ({ visit }) => {
   const size = { size_system: 'big_kid', size_value: 4 } as const;
   const { page } = await visit('/', {

@@ -14,7 +14,7 @@ import type { Browsing } from './useBrowsing';
 const NO_ONE = { child: undefined, size: [] };
 
 /** One long name must not push the other children out of sight. */
-const shortened = (name: string): string => name.replace(/^(.{12}).{3,}$/u, '$1…');
+const shortened = (name: string): string => name.replace(/^(.{12}).{3,}$/u, (_name, start: string) => `${start.trimEnd()}…`);
 
 /** One tap to the pairs that fit a child, or all of them. */
 export function ChildChips({ choices, change, savedSizes }: Browsing): ReactElement {
