@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { TabProps } from '../navigation/routes';
 import { readChoices, writeChoices, type ChangeChoices, type Choices } from '../utils/choices';
+import { useOpenTab } from './useOpenTab';
 
 type Browsing = TabProps<'Home' | 'Search'>;
 
@@ -15,6 +16,6 @@ export function useChoices(): [Choices, ChangeChoices] {
 
 /** Goes to Home from a screen above the tabs, with these choices and no others. */
 export function useBrowseWith(): (choices?: Partial<Choices>) => void {
-  const navigation = useNavigation<Browsing['navigation']>();
-  return (choices = {}) => navigation.popTo('Tabs', { screen: 'Home', params: writeChoices({ ...readChoices(), ...choices }) });
+  const openTab = useOpenTab();
+  return (choices = {}) => openTab({ screen: 'Home', params: writeChoices({ ...readChoices(), ...choices }) });
 }

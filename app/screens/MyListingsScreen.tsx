@@ -10,17 +10,18 @@ import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { makeStyles } from '../contexts/theme';
 import { useMyListings } from '../hooks/useMyListings';
-import type { StackProps } from '../navigation/routes';
+import { useOpenTab } from '../hooks/useOpenTab';
 import { MyPairCard } from './sell/MyPairCard';
 import { RemoveListingSheet } from './sell/RemoveListingSheet';
 
-export function MyListingsScreen({ navigation }: StackProps<'MyListings'>): ReactElement {
+export function MyListingsScreen(): ReactElement {
   const { t } = useTranslation('sell');
   const styles = useStyles();
   const [status, setStatus] = useState<Listing['status']>();
   const listings = useMyListings(status);
   const [removing, setRemoving] = useState<Listing>();
-  const sell = { label: t('mine.sell'), onPress: () => navigation.popTo('Tabs', { screen: 'Sell' }) };
+  const openTab = useOpenTab();
+  const sell = { label: t('mine.sell'), onPress: () => openTab({ screen: 'Sell' }) };
   const empty = status ? (
     <EmptyState icon="storefront" title={t(`mine.noneTitle.${status}`)} action={sell} />
   ) : (

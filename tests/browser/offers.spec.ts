@@ -41,6 +41,19 @@ test('acceptance 4: an offer of $15 on a $40 pair is refused, and one of $20 rea
   await expect(selling.getByRole('group', { name: 'Bea' })).toContainText(/BeaTheir offer\$20.*Your turn/);
 });
 
+test('after an offer is sent, the browser’s Back returns to the results that it was found in', async ({ server, open }) => {
+  const brand = `Brand${randomUUID().slice(0, 8)}`;
+  const { buyer } = await pairOnSale(server, { brand });
+  const page = await open(buyer, `/?brand=${brand}`);
+  await page.getByRole('link').click();
+  await button(page, 'Make offer').click();
+  await field(page, 'Your offer').fill('30');
+  await button(page, 'Send offer').click();
+  await expect(page).toHaveURL(/\/app\/offers/);
+  await page.goBack();
+  await expect(button(page, `Remove ${brand}`)).toBeVisible();
+});
+
 test('the offer sheet suggests amounts, adds up as one types, and shows the usual range from the fifth sale', async ({ server, open }) => {
   const brand = `Brand ${randomUUID().slice(0, 8)}`;
   const { seller, buyer, pair } = await pairOnSale(server, { brand });

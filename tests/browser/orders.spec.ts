@@ -12,6 +12,7 @@ test('a seller ships, and the buyer follows, receives, releases the payment and 
   await expect(shown(buying, 'Waiting for the seller to ship')).toBeVisible();
 
   const selling = await open(seller, '/app/orders', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await tab(selling, 'Buying').click();
   await expect(shown(selling, 'Nothing bought yet')).toBeVisible();
   await tab(selling, 'Selling, 1').click();
   await expect(shown(selling, /^Ship by /)).toBeVisible();

@@ -1,11 +1,11 @@
 import type { Quote } from '@outgrown/rules/api/checkout';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useListing } from '../../hooks/useListing';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { MoreInSize } from '../pairs/MoreInSize';
 
 interface JustSoldProps {
@@ -18,9 +18,9 @@ interface JustSoldProps {
 
 export function JustSold({ listingId, message, quote }: JustSoldProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const pair = useListing(listingId).data ?? quote?.pair;
-  const browse = (): void => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  const browse = (): void => openTab({ screen: 'Home' });
 
   return (
     <Screen footer={<Button label={t('gone.browse')} onPress={browse} />}>

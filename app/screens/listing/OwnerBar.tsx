@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useNow } from '../../hooks/useNow';
-import type { StackProps } from '../../navigation/routes';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { space } from '../../utils/theme';
 import { showToast } from '../../utils/toast';
 import { RemoveListingSheet } from '../sell/RemoveListingSheet';
@@ -18,7 +18,8 @@ const JUST_LISTED_MS = 2 * 60_000;
 /** The footer of one's own pair. */
 export function OwnerBar({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation(['pair', 'common']);
-  const navigation = useNavigation<StackProps<'Listing'>['navigation']>();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const [removing, setRemoving] = useState(false);
   const { order_id, pending_offers } = listing.standing;
   const justListed =
@@ -42,7 +43,7 @@ export function OwnerBar({ listing }: { listing: Listing }): ReactElement {
           tone="success"
           title={t('detail.justListed')}
           detail={t('detail.sellAnother')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Sell' })}
+          onPress={() => openTab({ screen: 'Sell' })}
         />
       )}
       {listing.status === 'reserved' ? (

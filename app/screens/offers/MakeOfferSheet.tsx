@@ -1,13 +1,13 @@
 import type { PairCard } from '@outgrown/rules/api/listings';
 import { dollars } from '@outgrown/rules/money';
 import { leastOffer } from '@outgrown/rules/offers';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useMakeOffer } from '../../hooks/useOffers';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { hasCode } from '../../utils/ApiError';
 import { discountSuggestions } from '../../utils/offerSuggestions';
 import { showToast } from '../../utils/toast';
@@ -16,13 +16,13 @@ import { LookElsewhere } from './LookElsewhere';
 
 export function MakeOfferSheet({ pair, onClose }: { pair: PairCard; onClose: () => void }): ReactElement {
   const { t } = useTranslation('offers');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const making = useMakeOffer(({ status, amount_cents }) => {
     // Declined on the spot: the sheet stays, ready for a higher amount.
     if (status === 'declined') return;
     onClose();
     showToast({ tone: 'success', message: t(status === 'accepted' ? 'sent.accepted' : 'sent.offer', { amount: dollars(amount_cents) }) });
-    navigation.navigate('Tabs', { screen: 'Offers', params: { box: 'sent' } }, { pop: true });
+    openTab({ screen: 'Offers', params: { box: 'sent' } });
   });
   const declined = making.data?.status === 'declined' && making.data;
   const gone = hasCode(making.error, 'just_sold') && making.error;
