@@ -26,5 +26,9 @@ export function lengthProblem(thing: string, text: string, least: number, most: 
   return length > most ? `The ${thing} can have at most ${most} characters` : undefined;
 }
 
+/** What an account is called until its owner chooses a name. Others see it, so it must not come from the email. */
+export const neutralName = (fourDigits: number): string => `Parent ${fourDigits}`;
+export const isNeutralName = (name: string): boolean => name === neutralName(Number(name.slice(-4)));
+
 export const displayNameProblem = (name: string): Problem => lengthProblem('name', tidy(name), 2, 30);
 export const childLabelProblem = (label: string): Problem => lengthProblem('name', tidy(label), 0, 30);

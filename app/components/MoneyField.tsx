@@ -3,5 +3,13 @@ import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds the amount as typed; the money rules turn that into cents, or say why they cannot. */
 export function MoneyField(props: Omit<TextFieldProps, 'prefix'>): ReactElement {
-  return <TextField prefix="$" inputMode="decimal" autoComplete="off" autoCorrect={false} {...props} />;
+  return (
+    <TextField
+      prefix={props.value?.includes('$') ? undefined : '$'}
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }

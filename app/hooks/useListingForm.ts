@@ -9,6 +9,7 @@ import { readListing, type ListingValues } from '../utils/listingForm';
 import type { PhotoUploads } from '../utils/photoDraft';
 import { useSaveListing } from './useMyListings';
 import { usePhotoUploads } from './usePhotoUploads';
+import { useUploadWait } from './useUploadWait';
 
 export interface ListingFormOptions {
   initial: ListingValues;
@@ -33,7 +34,6 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
   const { initial, editing, onChange, onSaved } = options;
   const uploads = usePhotoUploads({ purpose: 'listing', max: LIMITS.listingPhotos, initialIds: initial.photo_ids });
   const save = useSaveListing(editing?.id);
-  const [waiting, setWaiting] = useState(false);
   const [expired, setExpired] = useState(0);
   const form = useForm<ListingValues>({
     defaultValues: initial,
@@ -41,14 +41,16 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
     shouldFocusError: false,
     resolver: resolverOf(values => {
       const { problems } = readListing(values);
-      return { ...problems, photo_ids: uploads.uploading ? undefined : (uploads.unfinished ?? problems.photo_ids) };
+      return { ...problems, photo_ids: uploads.uploading ? undefined : (uploads.problem ?? problems.photo_ids) };
     }),
   });
 
   useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }), [form, onChange]);
   useEffect(() => {
     form.setValue('photo_ids', uploads.ids, { shouldValidate: form.getFieldState('photo_ids').invalid });
-  }, [form, uploads.ids, uploads.unfinished]);
+  }, [form, uploads.ids, uploads.problem]);
+  // After the effect above, so that the form has the last photo when it is sent again.
+  const { waiting, wait } = useUploadWait(uploads, submit);
 
   const dropExpired = async (): Promise<void> => {
     const lost = await lostPhotos(uploads.ids);
@@ -58,31 +60,23 @@ export function useListingForm(options: ListingFormOptions, onProblems: (names: 
   const reopened = useEffectEvent(() => void (editing ?? dropExpired()));
   useEffect(() => reopened(), []);
 
-  const send = form.handleSubmit(
-    values => {
-      const { listing } = readListing(values);
-      if (uploads.uploading || !listing) return setWaiting(true);
-      save.mutate(listing, {
-        onSuccess: onSaved,
-        onError: error => {
-          showRefusal(form, error);
-          if (!(error instanceof ApiError)) return;
-          onProblems(Object.keys(error.fields));
-          if (error.fields.photo_ids) void dropExpired().then(save.reset);
-        },
-      });
-    },
-    errors => onProblems(Object.keys(errors))
-  );
+  function send(values: ListingValues): void {
+    const { listing } = readListing(values);
+    if (uploads.uploading || !listing) return wait();
+    save.mutate(listing, {
+      onSuccess: onSaved,
+      onError: error => {
+        showRefusal(form, error);
+        if (!(error instanceof ApiError)) return;
+        onProblems(Object.keys(error.fields));
+        if (error.fields.photo_ids) void dropExpired().then(save.reset);
+      },
+    });
+  }
 
-  // Pressed while photos were still on their way: carry on by itself once they are there.
-  const resume = useEffectEvent(() => {
-    setWaiting(false);
-    void send();
-  });
-  useEffect(() => {
-    if (waiting && !uploads.uploading) resume();
-  }, [waiting, uploads.uploading]);
+  function submit(): void {
+    void form.handleSubmit(send, errors => onProblems(Object.keys(errors)))();
+  }
 
-  return { form, uploads, expired, submit: () => void send(), busy: waiting || save.isPending, error: save.error };
+  return { form, uploads, expired, submit, busy: waiting || save.isPending, error: save.error };
 }

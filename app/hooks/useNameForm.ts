@@ -15,7 +15,7 @@ export interface NameForm {
 const resolver = resolverOf<Values>(({ display_name }) => ({ display_name: displayNameProblem(display_name) }));
 
 export function useNameForm(name: string, onSaved: () => void): NameForm {
-  const form = useForm<Values>({ defaultValues: { display_name: name }, resolver });
+  const form = useForm<Values>({ values: { display_name: name }, resetOptions: { keepDirtyValues: true }, resolver });
   const save = useSaveProfile();
   const submit: NameForm['submit'] = alongside =>
     void form.handleSubmit(values =>

@@ -78,7 +78,7 @@ export function usePhotoUploads({ purpose, max, initialIds }: Options): PhotoUpl
     max,
     ids,
     uploading,
-    unfinished: failed.length > 0 ? t('photos.fixFailed') : uploading ? t('photos.stillUploading') : undefined,
+    problem: failed.length > 0 ? t('photos.fixFailed') : undefined,
     denied,
     notice,
     add: source => void add(source).catch(() => setNotice(t(source === 'camera' ? 'photos.noCamera' : 'photos.unreadable'))),

@@ -1,7 +1,9 @@
+import { isNeutralName } from '@outgrown/rules/text';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useFinishOnboarding } from '../hooks/useAccount';
 import { useAddressForm } from '../hooks/useAddressForm';
+import { useMe } from '../hooks/useMe';
 import { useNameForm } from '../hooks/useNameForm';
 import { AddressStep } from './onboarding/AddressStep';
 import { NameStep } from './onboarding/NameStep';
@@ -16,7 +18,8 @@ export function OnboardingScreen(): ReactElement {
   const skipAll = (): void => finish.mutate();
   const next = number < TOTAL ? (): void => setNumber(number + 1) : skipAll;
   const back = number > 1 ? (): void => setNumber(number - 1) : undefined;
-  const name = useNameForm('', next);
+  const savedName = useMe().data?.display_name ?? '';
+  const name = useNameForm(isNeutralName(savedName) ? '' : savedName, next);
   const address = useAddressForm(undefined, skipAll);
 
   // Onboarding comes before the navigator, which would otherwise answer Android's Back.

@@ -17,8 +17,8 @@ export interface PhotoUploads {
   /** The stored photos, in order. */
   ids: string[];
   uploading: boolean;
-  /** Why the form must not be sent yet: a photo is still on its way, or has failed. */
-  unfinished: string | undefined;
+  /** Set while a photo that failed keeps the form from being sent. */
+  problem: string | undefined;
   denied: PhotoSource | undefined;
   /** Why some of the last pick was left out. */
   notice: string | undefined;

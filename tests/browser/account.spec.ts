@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addAddress, beginSignIn, signUp } from '../support/accounts';
 import { buyPair, listPair } from '../support/deals';
 import { expect, test } from './support/fixtures';
-import { addPhoto, chooseSize } from './support/selling';
+import { addPhoto, chooseSize, pressDuringUpload } from './support/selling';
 import { button, expectAccessible, field, fillAddress, shown, signInOnScreen, signUpOnScreen, tab } from './support/steps';
 
 const storedIn = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -73,12 +73,15 @@ test('Onboarding saves a name, a child’s size and an address, and then the sha
   expect(await storedIn(page)).not.toMatch(/Maya|Elm Street/);
 });
 
-test('a shared pair also opens after a reload and a skipped Onboarding', async ({ server, open }) => {
+test('a shared pair also opens after a reload, which keeps the name, and a skipped Onboarding', async ({ server, open }) => {
   const pair = await listPair(server, await signUp(server), { title: 'Shared slippers' });
   const page = await open(null, `/l/${pair.id}`);
   await signUpOnScreen(page);
-  await expect(button(page, 'Skip')).toBeVisible();
+  await field(page, 'Display name').fill('Noor');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Add a child’s size')).toBeVisible();
   await page.reload();
+  await expect(field(page, 'Display name')).toHaveValue('Noor');
   await button(page, 'Skip').click();
   await expect(shown(page, 'Shared slippers')).toBeVisible();
 });
@@ -106,11 +109,17 @@ test('acceptance 12: Profile’s shortcuts open the saved pair and the orders', 
   }
 });
 
-test('Profile tells a seller of the pairs that wait to be shipped', async ({ server, open }) => {
+test('Profile tells a seller of the pairs that wait to be shipped, and Orders opens on Selling for one who has only sold', async ({
+  server,
+  open,
+}) => {
   const seller = await signUp(server);
   await buyPair(server, await signUp(server), (await listPair(server, seller, { title: 'Boxed and waiting' })).id);
   const page = await open(seller, '/app/profile');
   await button(page, '1 sold pair to ship').click();
+  await expect(button(page, /Boxed and waiting/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Orders').click();
   await expect(button(page, /Boxed and waiting/)).toBeVisible();
 });
 
@@ -119,11 +128,11 @@ test('a name and a photo are changed on Profile, and it opens from the cache wit
   const page = await open(user, '/app/profile');
   await button(page, 'Edit profile').click();
   await field(page, 'Display name').fill('  Zoë   <b>  ');
-  await addPhoto(page);
-  await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
-  await expectAccessible(page);
-  await button(page, 'Save').click();
+  await pressDuringUpload(page, 'Save', async () => {
+    await addPhoto(page);
+    await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+    await expectAccessible(page);
+  });
   await expect(shown(page, 'Zoë <b>')).toBeVisible();
   expect((await user.call('GET', '/me')).body.avatar_url).toMatch(/^\/media\//);
 

@@ -4,6 +4,7 @@ import { signUp } from '../support/accounts';
 import { creditOf, decide, earnCredit, sale, signUpAgent } from '../support/orders';
 import { drawPhoto } from '../support/photos';
 import { expect, test } from './support/fixtures';
+import { addPhoto, pressDuringUpload } from './support/selling';
 import { button, choosePhotos, expectAccessible, field, shown, signInOnScreen } from './support/steps';
 
 const DESK = { viewport: { width: 1280, height: 900 } };
@@ -54,6 +55,14 @@ test('acceptance 9: a buyer reports a pair with photos, support picks credit, an
 
   await expect(shown(page, 'You’ve been given credit')).toBeVisible();
   expect(await creditOf(buyer)).toBe(3600);
+});
+
+test('a claim that is sent while its photo uploads goes by itself, with the photo', async ({ server, open }) => {
+  const { id, buyer } = await sale(server, 'shipped');
+  const page = await open(buyer, `/app/orders/${id}/claim`);
+  await choice(page, /never arrived/).click();
+  await pressDuringUpload(page, 'Send to support', () => addPhoto(page));
+  await expectPhoto(page, 'Claim photo 1');
 });
 
 test('support sees how a refund splits between card and credit, and refunds', async ({ server, open }) => {

@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useFileClaim } from '../../hooks/useOrder';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { useUploadWait } from '../../hooks/useUploadWait';
 import { space } from '../../utils/theme';
 import { LeaveGuard } from '../forms/LeaveGuard';
 
@@ -32,7 +33,7 @@ export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void 
   const problems = {
     reason: reason ? undefined : t('form.chooseReason'),
     text: claimTextProblem({ reason, text }),
-    photos: uploads.unfinished,
+    photos: uploads.problem,
   };
   const first = FIELDS.find(field => problems[field]);
   const shown: Partial<typeof problems> = tried ? problems : {};
@@ -41,15 +42,17 @@ export function ClaimForm({ order, onSent }: { order: Order; onSent: () => void 
   const tops = useRef<Partial<Record<Field, number>>>({});
   const place = (field: Field, { nativeEvent }: LayoutChangeEvent): void => void (tops.current[field] = nativeEvent.layout.y);
 
-  const send = (): void => {
+  const { waiting, wait } = useUploadWait(uploads, send);
+  function send(): void {
     setTried(true);
-    if (reason && !first) file.mutate({ order_id: order.id, reason, text, photo_ids: uploads.ids });
-    else if (first) scroll.current?.scrollTo({ y: (tops.current[first] ?? 0) - space.md });
-  };
+    if (first) scroll.current?.scrollTo({ y: (tops.current[first] ?? 0) - space.md });
+    else if (uploads.uploading) wait();
+    else if (reason) file.mutate({ order_id: order.id, reason, text, photo_ids: uploads.ids });
+  }
   const footer = (
     <>
       <ErrorBanner error={file.error} />
-      <Button label={t('form.submit')} busy={file.isPending} onPress={send} />
+      <Button label={t('form.submit')} busy={waiting || file.isPending} onPress={send} />
     </>
   );
 

@@ -5,6 +5,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { PhotoField } from '../../components/PhotoField';
 import { useNameForm } from '../../hooks/useNameForm';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { useUploadWait } from '../../hooks/useUploadWait';
 import { avatarPhotoId } from '../../utils/avatar';
 import { NameField } from './NameField';
 
@@ -16,10 +17,12 @@ export function EditProfileSheet({ me, onClose }: { me: Me; onClose: () => void 
   const [pressed, setPressed] = useState(false);
   const newPhoto = uploads.photos[0]?.key !== current;
 
-  const save = (): void => {
+  const { waiting, wait } = useUploadWait(uploads, save);
+  function save(): void {
     setPressed(true);
-    if (!uploads.unfinished) submit(newPhoto ? { avatar_id: uploads.ids[0] ?? null } : {});
-  };
+    if (uploads.uploading) wait();
+    else if (!uploads.problem) submit(newPhoto ? { avatar_id: uploads.ids[0] ?? null } : {});
+  }
 
   return (
     <FormSheet
@@ -27,10 +30,10 @@ export function EditProfileSheet({ me, onClose }: { me: Me; onClose: () => void 
       onClose={onClose}
       changed={form.formState.isDirty || newPhoto}
       error={error}
-      submit={{ label: t('common:save'), busy, onPress: save }}
+      submit={{ label: t('common:save'), busy: busy || waiting, onPress: save }}
     >
       <NameField form={form} onSubmit={save} />
-      <PhotoField label={t('profile.photo')} uploads={uploads} error={pressed ? uploads.unfinished : null} />
+      <PhotoField label={t('profile.photo')} uploads={uploads} error={pressed ? uploads.problem : null} />
     </FormSheet>
   );
 }

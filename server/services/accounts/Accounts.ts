@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { MeChange } from '@outgrown/rules/api/accounts';
+import { neutralName } from '@outgrown/rules/text';
 import type { Transactions } from '../../database/Database';
 import type { Account, AccountRepository, Profile } from '../../repositories/AccountRepository';
 import type { Clock } from '../../utils/Clock';
@@ -21,10 +22,9 @@ export class Accounts {
     private readonly clock: Clock
   ) {}
 
-  /** The name is neutral, because others see it and must not learn the email. */
   async open(identityId: string): Promise<string> {
     const [id, now] = [randomUUID(), this.clock.now()];
-    const display_name = `Parent ${randomInt(1000, 10_000)}`;
+    const display_name = neutralName(randomInt(1000, 10_000));
     await this.store.add({ id, auth_subject: identityId, display_name, guardian_confirmed_at: now, created_at: now });
     return id;
   }

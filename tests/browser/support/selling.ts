@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { drawPhoto } from '../../support/photos';
 import { button, choosePhotos, field } from './steps';
 
@@ -20,6 +20,16 @@ export async function describePair(page: Page, { title = 'Red runners', price = 
 }
 
 export const addPhoto = async (page: Page) => choosePhotos(page, await drawPhoto());
+
+/** Presses a form's button while the upload that `begin` starts is held back, and then lets the upload through. */
+export async function pressDuringUpload(page: Page, name: string, begin: () => Promise<void>) {
+  const held = new Promise<Route>(hold => page.route('**/media?*', hold, { times: 1 }));
+  await begin();
+  await expect(page.getByRole('progressbar', { name: 'Uploading photo 1' })).toBeVisible();
+  await button(page, name).click();
+  await expect(button(page, name)).toHaveAttribute('aria-busy', 'true');
+  await (await held).continue();
+}
 
 /** Presses Publish, and gives the id of the pair that opens. */
 export async function publish(page: Page) {
