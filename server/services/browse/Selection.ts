@@ -6,7 +6,6 @@ import { LADDER, rungOf } from '@outgrown/rules/sizes';
 import type { Brand } from './pairIndex/BrandTable';
 import type { PairIndex } from './pairIndex/PairIndex';
 import { FITS, KINDS } from './pairIndex/shelves';
-import type { SortedEntries } from './pairIndex/SortedEntries';
 import type { Search } from './search/runSearch';
 
 /** Why a shelf is left out, a bit for each filter. A filter's own counts take in the shelves that miss only it. */
@@ -14,10 +13,14 @@ export const MISS = { size: 1, width: 2, condition: 4, shoe_type: 8, search: 16 
 
 /** What filters and a search mean, worked out once. Pages and counts both read this and nothing else. */
 export interface Selection {
-  /** By shelf; 0 where the shelf is wanted. */
+  /** By fit and by kind; 0 where it is wanted. */
+  fitMisses: number[];
+  kindMisses: number[];
+  /** By shelf: what its fit and its kind miss between them. */
   misses: Uint8Array;
-  /** The lists of the sizes and widths that are wanted. */
-  fits: SortedEntries[];
+  /** The numbers of those that are wanted. */
+  fits: number[];
+  kinds: number[];
   /** Undefined when any brand will do. */
   brands: Brand[] | undefined;
   /** By brand number; 1 where the brand is wanted. */
@@ -30,7 +33,7 @@ export interface Selection {
 
 const excludes = <T>(chosen: readonly T[] | undefined, value: T): boolean => !!chosen?.length && !chosen.includes(value);
 
-function fitMisses({ size, width: chosenWidths }: PairFilters, search: Search | undefined): number[] {
+function missesByFit({ size, width: chosenWidths }: PairFilters, search: Search | undefined): number[] {
   const misses = new Array<number>(FITS).fill(size?.length ? MISS.size : 0);
   for (const key of size ?? []) {
     const choice = readSizeChoice(key)!;
@@ -47,12 +50,16 @@ function fitMisses({ size, width: chosenWidths }: PairFilters, search: Search | 
   });
 }
 
-function shelfMisses(filters: PairFilters, byFit: number[]): Uint8Array {
+function missesByKind(filters: PairFilters): number[] {
   const kindMisses: number[] = [];
   for (const condition of CONDITIONS) {
     const missed = excludes(filters.condition, condition) ? MISS.condition : 0;
     for (const type of SHOE_TYPES) kindMisses.push(missed | (excludes(filters.shoe_type, type) ? MISS.shoe_type : 0));
   }
+  return kindMisses;
+}
+
+function missesByShelf(byFit: number[], kindMisses: number[]): Uint8Array {
   // Cut from Node's pool, which is far quicker than an array of its own. The loop fills all of it.
   const misses = Buffer.allocUnsafe(FITS * KINDS);
   for (let fit = 0; fit < FITS; fit++) {
@@ -65,15 +72,24 @@ function shelfMisses(filters: PairFilters, byFit: number[]): Uint8Array {
   return misses;
 }
 
+function wantedIn(misses: number[]): number[] {
+  const wanted: number[] = [];
+  misses.forEach((missed, number) => missed === 0 && wanted.push(number));
+  return wanted;
+}
+
 /** `search` stands in for `filters.q`, which is not read here. */
 export function select(index: PairIndex, filters: PairFilters, search?: Search): Selection {
   const brands = filters.brand?.length ? [...new Set(filters.brand.flatMap(typed => index.brands.find(typed) ?? []))] : undefined;
   const wantedBrands = Buffer.allocUnsafe(index.brands.all.length).fill(brands ? 0 : 1);
   for (const { number } of brands ?? []) wantedBrands[number] = 1;
-  const byFit = fitMisses(filters, search);
+  const [fitMisses, kindMisses] = [missesByFit(filters, search), missesByKind(filters)];
   return {
-    misses: shelfMisses(filters, byFit),
-    fits: index.fits.filter((_list, fit) => byFit[fit] === 0),
+    fitMisses,
+    kindMisses,
+    misses: missesByShelf(fitMisses, kindMisses),
+    fits: wantedIn(fitMisses),
+    kinds: wantedIn(kindMisses),
     brands,
     wantedBrands,
     leastPrice: Math.max(filters.min_price_cents ?? 0, search?.leastPrice ?? 0, PRICE_CENTS.least),

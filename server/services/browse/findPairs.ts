@@ -1,7 +1,7 @@
 import type { Sort } from '@outgrown/rules/filters';
 import { SHIPPING_CENTS } from '@outgrown/rules/listing';
 import type { PairIndex, Standing } from './pairIndex/PairIndex';
-import { SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
+import { inKinds, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
 import type { Block, Place } from './pairIndex/SortedEntries';
 import type { Selection } from './Selection';
 
@@ -38,10 +38,8 @@ function gather(
   }
 }
 
-function onShelves(shelfSizes: Int32Array, misses: Uint8Array): number {
-  let count = 0;
-  for (let shelf = 0; shelf < misses.length; shelf++) if (misses[shelf] === 0) count += shelfSizes[shelf]!;
-  return count;
+function onShelves(shelfSizes: Int32Array, { fits, kinds }: Selection): number {
+  return fits.reduce((sum, fit) => sum + inKinds(shelfSizes, fit, kinds), 0);
 }
 
 /**
@@ -49,15 +47,16 @@ function onShelves(shelfSizes: Int32Array, misses: Uint8Array): number {
  * The rarer they are, the longer a scan takes to fill a page, and the quicker it is to collect and sort them all.
  */
 function gatherFew(index: PairIndex, selection: Selection, counted: number | undefined): number[] | undefined {
-  const { misses, fits, brands, text } = selection;
+  const { brands, text } = selection;
   const { shelfSizes, tags } = index;
   const all = index.byTime.length;
   const few = Math.sqrt(all) / 3;
   if (counted !== undefined && counted >= few) return undefined;
+  const fits = selection.fits.map(fit => index.fits[fit]!);
   const inFits = fits.reduce((sum, { length }) => sum + length, 0);
   const inBrands = brands?.reduce((sum, { byPrice }) => sum + byPrice.length, 0) ?? all;
   const withWords = text?.size() ?? all;
-  if (counted === undefined && onShelves(shelfSizes, misses) * (inBrands / all) * (withWords / all) >= few) return undefined;
+  if (counted === undefined && onShelves(shelfSizes, selection) * (inBrands / all) * (withWords / all) >= few) return undefined;
 
   // Without a count that was a guess, so give up if it proves far too low.
   const total = counted ?? Math.ceil(few * 3);

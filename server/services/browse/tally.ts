@@ -1,7 +1,7 @@
 import { CONDITIONS, PRICE_CENTS, SHOE_TYPES, WIDTHS } from '@outgrown/rules/listing';
 import { LADDER } from '@outgrown/rules/sizes';
 import type { PairIndex } from './pairIndex/PairIndex';
-import { FITS, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
+import { FITS, inKinds, KINDS, SHELF_BITS, SHELF_MASK } from './pairIndex/shelves';
 import { MISS, type Selection } from './Selection';
 
 /** Each count is at its value's place in the ladder, the brand table or the rules' list. */
@@ -50,50 +50,50 @@ function addByBrand(perBrand: Int32Array, misses: Uint8Array, tags: Uint32Array,
 }
 
 function countShelves(index: PairIndex, selection: Selection, perShelf: Int32Array): void {
-  const { brands, leastPrice, mostPrice } = selection;
-  if (!brands && anyPrice(selection)) return perShelf.set(index.shelfSizes);
-  for (const list of brands?.map(brand => brand.byPrice) ?? index.fits)
-    list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByShelf(perShelf, tags, from, to));
+  const { brands, fitMisses, kinds, leastPrice, mostPrice } = selection;
+  const add = (tags: Uint32Array, from: number, to: number): void => addByShelf(perShelf, tags, from, to);
+  if (brands) return brands.forEach(brand => brand.byPrice.readBetween(leastPrice, mostPrice, add));
+  if (anyPrice(selection)) return perShelf.set(index.shelfSizes);
+  index.fits.forEach((list, fit) => {
+    // Of a fit that is left out, only the sum over the wanted kinds is read. If all are wanted, any one shelf can hold it.
+    if (fitMisses[fit] !== 0 && kinds.length === KINDS) perShelf[fit * KINDS] = list.countBetween(leastPrice, mostPrice);
+    else list.readBetween(leastPrice, mostPrice, add);
+  });
 }
 
+function addRow(perBrand: Int32Array, row: Uint32Array): void {
+  for (let brand = Math.min(row.length, perBrand.length) - 1; brand >= 0; brand--) perBrand[brand]! += row[brand]!;
+}
+
+/** The index has these counts ready for a choice of fits, of kinds or of prices. Only two such choices together need a pass over pairs. */
 function countBrands(index: PairIndex, selection: Selection, perBrand: Int32Array): void {
-  const { misses, leastPrice, mostPrice } = selection;
-  if (misses.some(missed => missed !== 0)) {
-    for (const list of selection.fits)
-      list.readBetween(leastPrice, mostPrice, (tags, from, to) => addByBrand(perBrand, misses, tags, from, to));
-  } else for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
+  const { misses, fits, kinds, leastPrice, mostPrice } = selection;
+  const [anyFit, anyKind] = [fits.length === FITS, kinds.length === KINDS];
+  if (anyFit && anyKind) for (const { number, byPrice } of index.brands.all) perBrand[number] = byPrice.countBetween(leastPrice, mostPrice);
+  else if (anyKind && anyPrice(selection)) for (const fit of fits) addRow(perBrand, index.brandsInFit[fit]!);
+  else if (anyFit && anyPrice(selection)) for (const kind of kinds) addRow(perBrand, index.brandsInKind[kind]!);
+  else
+    for (const fit of fits)
+      index.fits[fit]!.readBetween(leastPrice, mostPrice, (tags, from, to) => addByBrand(perBrand, misses, tags, from, to));
 }
 
 const zeros = ({ length }: readonly unknown[]): number[] => new Array<number>(length).fill(0);
 
-function sumShelves(perShelf: Int32Array, misses: Uint8Array, brand: Int32Array): Tally {
+function sumShelves(perShelf: Int32Array, { fitMisses, kindMisses, fits, kinds }: Selection, brand: Int32Array): Tally {
   const [size, width, condition, shoe_type] = [zeros(LADDER), zeros(WIDTHS), zeros(CONDITIONS), zeros(SHOE_TYPES)];
-  const [conditions, types] = [condition.length, shoe_type.length];
-  const { size: onlySize, width: onlyWidth, condition: onlyCondition, shoe_type: onlyType } = MISS;
   let total = 0;
-  for (let fit = 0; fit < FITS; fit++) {
-    let inAll = 0;
-    let inSize = 0;
-    let inWidth = 0;
-    let shelf = fit * KINDS;
-    for (let grade = 0; grade < conditions; grade++) {
-      for (let type = 0; type < types; type++, shelf++) {
-        const count = perShelf[shelf]!;
-        const missed = misses[shelf]!;
-        if (missed === onlySize) inSize += count;
-        else if (missed === 0) {
-          inAll += count;
-          condition[grade]! += count;
-          shoe_type[type]! += count;
-        } else if (missed === onlyWidth) inWidth += count;
-        else if (missed === onlyCondition) condition[grade]! += count;
-        else if (missed === onlyType) shoe_type[type]! += count;
-      }
-    }
-    size[Math.floor(fit / width.length)]! += inAll + inSize;
-    width[fit % width.length]! += inAll + inWidth;
-    total += inAll;
-  }
+  fitMisses.forEach((missed, fit) => {
+    const count = inKinds(perShelf, fit, kinds);
+    if ((missed & ~MISS.size) === 0) size[Math.floor(fit / width.length)]! += count;
+    if ((missed & ~MISS.width) === 0) width[fit % width.length]! += count;
+    if (missed === 0) total += count;
+  });
+  kindMisses.forEach((missed, kind) => {
+    let count = 0;
+    for (const fit of fits) count += perShelf[fit * KINDS + kind]!;
+    if ((missed & ~MISS.condition) === 0) condition[Math.floor(kind / shoe_type.length)]! += count;
+    if ((missed & ~MISS.shoe_type) === 0) shoe_type[kind % shoe_type.length]! += count;
+  });
   return { total, size, brand, condition, width, shoe_type };
 }
 
@@ -106,5 +106,5 @@ export function tally(index: PairIndex, selection: Selection, { byBrand } = { by
     countShelves(index, selection, perShelf);
     if (byBrand) countBrands(index, selection, perBrand);
   }
-  return sumShelves(perShelf, selection.misses, perBrand);
+  return sumShelves(perShelf, selection, perBrand);
 }

@@ -31,6 +31,9 @@ export class PairIndex {
   /** Each fit's pairs by price. A list for each shelf would be slower: most are so short that reaching one costs more than reading it. */
   readonly fits = Array.from({ length: FITS }, () => new SortedEntries());
   readonly shelfSizes = new Int32Array(SHELVES.length);
+  /** For each fit and for each kind, how many of its pairs each brand has. */
+  readonly brandsInFit = Array.from({ length: FITS }, () => new Uint32Array(0));
+  readonly brandsInKind = Array.from({ length: KINDS }, () => new Uint32Array(0));
   readonly brands = new BrandTable();
   readonly vocabulary = new Vocabulary();
 
@@ -93,7 +96,7 @@ export class PairIndex {
 
     const standing = { total: pair.price_cents + pair.shipping_cents, created: pair.created_ms, id: pair.id };
     for (const [list, key, precedes] of this.entriesOf(slot, standing)) list.insert(key, precedes, slot, tag);
-    this.shelfSizes[shelf]!++;
+    this.count(shelf, brand.number, 1);
     for (const word of pairWords(pair.title, brand.key, pair)) this.vocabulary.add(word, slot);
   }
 
@@ -103,10 +106,17 @@ export class PairIndex {
     const title = storedTitle(this.arena.read(this.cards[slot]!));
     for (const word of pairWords(title, brand.key, SHELVES[tag & SHELF_MASK]!)) this.vocabulary.remove(word, slot);
     for (const [list, key, precedes] of this.entriesOf(slot, this.standingOf(slot))) list.remove(key, precedes);
-    this.shelfSizes[tag & SHELF_MASK]!--;
+    this.count(tag & SHELF_MASK, brand.number, -1);
     this.brands.dropIfEmpty(brand);
     this.arena.free(this.cards[slot]!);
     this.vacant.push(slot);
+  }
+
+  private count(shelf: number, brand: number, change: 1 | -1): void {
+    const [fit, kind] = [Math.floor(shelf / KINDS), shelf % KINDS];
+    this.shelfSizes[shelf]! += change;
+    (this.brandsInFit[fit] = grown(this.brandsInFit[fit]!, brand))[brand]! += change;
+    (this.brandsInKind[kind] = grown(this.brandsInKind[kind]!, brand))[brand]! += change;
   }
 
   /** Every list that holds the pair, and its place there. */

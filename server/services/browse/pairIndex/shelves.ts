@@ -23,6 +23,13 @@ export function shelfOf(pair: Shelf): number {
   return fit * KINDS + CONDITIONS.indexOf(pair.condition) * SHOE_TYPES.length + SHOE_TYPES.indexOf(pair.shoe_type);
 }
 
+/** The sum of one fit's shelves of these kinds. */
+export function inKinds(perShelf: Int32Array, fit: number, kinds: number[]): number {
+  let count = 0;
+  for (let at = 0; at < kinds.length; at++) count += perShelf[fit * KINDS + kinds[at]!]!;
+  return count;
+}
+
 /** A pair's tag holds its shelf in the low bits and its brand's number above them. */
 export const SHELF_BITS = Math.ceil(Math.log2(SHELVES.length));
 export const SHELF_MASK = 2 ** SHELF_BITS - 1;
