@@ -10,7 +10,7 @@ interface Statement<Result> {
 }
 
 /**
- * For the statements of a checkout or an offer, which cost Drizzle and PostgreSQL more to build than to run.
+ * For the statements of listing, opening, buying or offering on a pair, which cost Drizzle and PostgreSQL more to build than to run.
  * `build` runs once a connection for each set of values that are not undefined. The statement is sent at once, so calls keep their order.
  */
 export function prepared<Values extends object, Result>(

@@ -7,6 +7,7 @@ import { offers } from '../database/schema/offers';
 export type StoredListing = typeof listings.$inferSelect;
 export type ListingValues = typeof listings.$inferInsert;
 
+const addListing = prepared((db, values: Slots<ListingValues>) => db.insert(listings).values(values).returning({ id: listings.id }));
 const lockListing = prepared((db, { id }: Slots<{ id: string }>) =>
   db.select().from(listings).where(eq(listings.id, id)).for('no key update')
 );
@@ -22,7 +23,7 @@ export class ListingRepository {
   ) {}
 
   async add(values: ListingValues): Promise<string> {
-    const [row] = await this.database.sql.insert(listings).values(values).returning({ id: listings.id });
+    const [row] = await addListing(this.database, values);
     this.onChange();
     return row!.id;
   }

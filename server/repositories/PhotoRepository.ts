@@ -1,11 +1,20 @@
 import { and, arrayContains, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
 import type { PhotoPurpose } from '@outgrown/rules/states';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { photos, users } from '../database/schema/accounts';
 import { listings } from '../database/schema/listings';
 import { claims, orders } from '../database/schema/orders';
 
 export type StoredPhoto = typeof photos.$inferSelect;
+
+const attachOwn = prepared((db, { ownerId, purpose, ids }: Slots<{ ownerId: string; purpose: PhotoPurpose; ids: string[] }>) =>
+  db
+    .update(photos)
+    .set({ attached: true })
+    .where(and(sql`${photos.id} = any(${ids})`, eq(photos.owner_id, ownerId), eq(photos.purpose, purpose)))
+    .returning({ id: photos.id })
+);
 
 export class PhotoRepository {
   constructor(private readonly database: Database) {}
@@ -21,8 +30,7 @@ export class PhotoRepository {
 
   /** How many of them were that owner's, for that purpose. */
   async attach(ownerId: string, purpose: PhotoPurpose, ids: string[]): Promise<number> {
-    const owned = and(inArray(photos.id, ids), eq(photos.owner_id, ownerId), eq(photos.purpose, purpose));
-    return (await this.database.sql.update(photos).set({ attached: true }).where(owned).returning({ id: photos.id })).length;
+    return (await attachOwn(this.database, { ownerId, purpose, ids })).length;
   }
 
   async detach(ids: string[]): Promise<void> {

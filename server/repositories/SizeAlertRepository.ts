@@ -1,10 +1,23 @@
-import { and, eq, gt, inArray, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/Database';
+import { prepared, type Slots } from '../database/prepared';
 import { sizeAlerts } from '../database/schema/alerts';
 import { listings } from '../database/schema/listings';
 
 export type StoredAlert = typeof sizeAlerts.$inferSelect;
 export type NewPair = typeof listings.$inferSelect;
+
+const unannounced = prepared(db =>
+  db
+    .select()
+    .from(listings)
+    .where(sql`${listings.alerts_pending}`)
+    .orderBy(listings.created_at)
+    .limit(50)
+);
+const markAnnounced = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.update(listings).set({ alerts_pending: false }).where(eq(listings.id, id))
+);
 
 export class SizeAlertRepository {
   constructor(private readonly database: Database) {}
@@ -21,8 +34,9 @@ export class SizeAlertRepository {
     await this.database.sql.delete(sizeAlerts).where(eq(sizeAlerts.id, id));
   }
 
-  unannouncedPairs(limit: number): Promise<NewPair[]> {
-    return this.database.sql.select().from(listings).where(eq(listings.alerts_pending, true)).orderBy(listings.created_at).limit(limit);
+  /** The oldest few. */
+  unannouncedPairs(): Promise<NewPair[]> {
+    return unannounced(this.database, {});
   }
 
   /** Those whose alerts match, in order of id from after `afterUser`. */
@@ -48,6 +62,6 @@ export class SizeAlertRepository {
   }
 
   async markAnnounced(listingId: string): Promise<void> {
-    await this.database.sql.update(listings).set({ alerts_pending: false }).where(eq(listings.id, listingId));
+    await markAnnounced(this.database, { id: listingId });
   }
 }

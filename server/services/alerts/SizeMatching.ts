@@ -30,7 +30,7 @@ export class SizeMatching {
   run(): Promise<void> {
     return this.turns(async () => {
       await nextTurn();
-      for (let pairs; (pairs = await this.alerts.unannouncedPairs(50)).length > 0;) {
+      for (let pairs; (pairs = await this.alerts.unannouncedPairs()).length > 0;) {
         for (const pair of pairs) {
           if (pair.status === 'active' || pair.status === 'reserved') await this.announce(pair);
           await this.alerts.markAnnounced(pair.id);
