@@ -5,8 +5,10 @@ export function batchWrites(client: PoolClient): void {
   const { stream } = (client as unknown as Client).connection;
   const query = client.query.bind(client) as (...args: unknown[]) => never;
   client.query = (...args: unknown[]) => {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
     return query(...args);
   };
 }

@@ -25,16 +25,15 @@ export type Purchase = { id?: string } & Pick<
 
 const involves = (userId: string): SQL | undefined => or(eq(orders.buyer_id, userId), eq(orders.seller_id, userId));
 
-const addOrder = prepared((db, values: Slots<typeof orders.$inferInsert>) => db.insert(orders).values(values).returning());
+const addOrder = prepared((db, values: Slots<typeof orders.$inferInsert>) => db.insert(orders).values(values));
 
 /** Order rows as they are stored. `OrderViews` joins them for replies. */
 export class OrderBook {
   constructor(private readonly database: Database) {}
 
-  async open(purchase: Purchase, paidAt: Date): Promise<StoredOrder> {
+  async open(purchase: Purchase, paidAt: Date): Promise<void> {
     const times = { created_at: paidAt, ship_by: daysAfter(paidAt, ORDER_DAYS.toShip), due_at: daysAfter(paidAt, ORDER_DAYS.shipReminder) };
-    const [row] = await addOrder(this.database, { ...purchase, ...times, status: 'paid' });
-    return row!;
+    await addOrder(this.database, { ...purchase, ...times, status: 'paid' });
   }
 
   async find(id: string): Promise<StoredOrder | undefined> {

@@ -5,7 +5,10 @@
 export async function together<Steps extends readonly unknown[]>(
   ...steps: Steps
 ): Promise<{ -readonly [At in keyof Steps]: Awaited<Steps[At]> }> {
-  const all = Promise.all(steps);
-  await Promise.allSettled([all, ...steps]);
-  return all;
+  try {
+    return await Promise.all(steps);
+  } catch (error) {
+    await Promise.allSettled(steps);
+    throw error;
+  }
 }
