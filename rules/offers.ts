@@ -55,7 +55,7 @@ export const otherSide = (side: Side): Side => (side === 'buyer' ? 'seller' : 'b
 /** Waiting for an answer or for payment. */
 export const isOpenOffer = (offer: OfferState): boolean => offer.status === 'pending' || (offer.status === 'accepted' && !offer.order_id);
 
-export function offerTransitions(offer: OfferState, side: Side): Transition[] {
+function offerTransitions(offer: OfferState, side: Side): Transition[] {
   const parts = [side, side === offer.from_role ? 'author' : 'recipient'];
   return isOpenOffer(offer) ? OFFER_TRANSITIONS.filter(({ from, by }) => from === offer.status && parts.includes(by)) : [];
 }

@@ -17,7 +17,7 @@ export function priceRangeLabel({ min_price_cents: min, max_price_cents: max }: 
     : t('browse:price.between', { min: dollars(min), max: dollars(max) });
 }
 
-export const sizeChoiceLabel = (size: SizeChoice): string =>
+const sizeChoiceLabel = (size: SizeChoice): string =>
   size.width ? t('pair:withWidth', { size: sizeLabel(size), width: widthName(size.width) }) : sizeLabel(size);
 
 /** Each chosen filter, with the change that removes it. */

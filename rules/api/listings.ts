@@ -53,7 +53,7 @@ export const describedPair = pairCard
   .extend({ description: z.string(), photo_ids: z.array(id), version: z.int() });
 
 /** The viewer's own part in a pair. */
-export const standing = z.object({
+const standing = z.object({
   /** A buyer's pending or accepted, unpaid offer; for the seller, the accepted one. */
   offer: z.object({ id, status: z.enum(OFFER_STATUSES), from_role: z.enum(SIDES), amount_cents: cents, expires_at: moment }).nullable(),
   /** The pair is reserved for the viewer, by an accepted offer or a payment under way. */

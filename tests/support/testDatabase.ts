@@ -16,7 +16,7 @@ import { PACKAGE_ROOT } from '../../server/utils/packagePaths';
 export const TEST_POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
 /** A migrated, empty database as a tar file, made once for each state of the migrations. */
-export async function embeddedTemplate() {
+async function embeddedTemplate() {
   const key = createHash('sha256').update(JSON.stringify([dependencies['@electric-sql/pglite'], readMigrationFiles(MIGRATIONS)]));
   const file = path.join(PACKAGE_ROOT, 'node_modules/.cache/outgrown', `template-${key.digest('hex').slice(0, 16)}.tar`);
   if (!existsSync(file)) {
