@@ -58,7 +58,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const selected = index === state.index;
     const open = (): void => {
       const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (!selected && !press.defaultPrevented) navigation.navigate(route.name, route.params);
+      // Merged, since the screen may just have changed its parameters in answer to the press.
+      if (!selected && !press.defaultPrevented) navigation.navigate(route.name, undefined, { merge: true });
     };
     const name = route.name as keyof TabRoutes;
     return <Tab key={route.key} name={name} selected={selected} count={name === 'Offers' ? waitingOffers : 0} onPress={open} />;

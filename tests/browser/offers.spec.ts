@@ -41,9 +41,12 @@ test('acceptance 4: an offer of $15 on a $40 pair is refused, and one of $20 rea
   await expect(selling.getByRole('group', { name: 'Bea' })).toContainText(/BeaTheir offer\$20.*Your turn/);
 });
 
-test('after an offer is sent, the browser’s Back returns to the results that it was found in', async ({ server, open }) => {
+test('after an offer is sent, the browser’s Back returns to the results, and the badge then leads to the counter', async ({
+  server,
+  open,
+}) => {
   const brand = `Brand${randomUUID().slice(0, 8)}`;
-  const { buyer } = await pairOnSale(server, { brand });
+  const { buyer, seller } = await pairOnSale(server, { brand });
   const page = await open(buyer, `/?brand=${brand}`);
   await page.getByRole('link').click();
   await button(page, 'Make offer').click();
@@ -52,6 +55,11 @@ test('after an offer is sent, the browser’s Back returns to the results that i
   await expect(page).toHaveURL(/\/app\/offers/);
   await page.goBack();
   await expect(button(page, `Remove ${brand}`)).toBeVisible();
+
+  const [offer] = bodyOf(await seller.call('GET', '/offers'), 200).items;
+  bodyOf(await seller.call('POST', `/offers/${offer.id}/counter`, { amount_cents: 3500 }), 201);
+  await tab(page, 'Offers, 1').click();
+  await expect(shown(page, 'Their counter')).toBeVisible();
 });
 
 test('the offer sheet suggests amounts, adds up as one types, and shows the usual range from the fifth sale', async ({ server, open }) => {
