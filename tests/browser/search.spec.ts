@@ -15,9 +15,10 @@ test('a search shows what it understood, and removing a chip takes its words out
   await searchBox(page).fill('carter’s');
   await expectPairs(page, ['First walkers']);
 
-  await searchBox(page).fill('like new nikes');
+  await searchBox(page).fill('like new nikes 8-9c');
   await expectPairs(page, ['Trail runners']);
-  await expect(button(page, /^Remove/)).toContainText(['Like new', 'Nike']);
+  await expect(button(page, /^Remove/)).toContainText(['Like new', 'Nike', 'Toddler 8 to toddler 9']);
+  await expect(page.getByText(/Which size/)).toHaveCount(0);
 
   await searchBox(page).fill('sketchers 11c');
   await expectPairs(page, ['Twinkle toes']);

@@ -1,5 +1,5 @@
 import type { SearchChip } from '@outgrown/rules/api/browse';
-import { sizeKey } from '@outgrown/rules/sizes';
+import { rungOf, sizeKey, type Size } from '@outgrown/rules/sizes';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +12,23 @@ import { conditionName, groupName, pairCount, sizeLabel, sizePhrase, widthName }
 import { space } from '../../utils/theme';
 import { ChipSection } from './ChipSection';
 
+const MOST_NAMED = 3;
+const MOST_ASKED = 6;
+
+/** As "8-9c" gives: a stretch of the ladder, all of it meant. */
+const isRange = (sizes: Size[]): boolean =>
+  sizes.length > 2 && sizes.every((size, at) => rungOf(size)!.step === rungOf(sizes[0]!)!.step + at);
+
+function sizesLabel(sizes: Size[], words: string, t: TFunction<'browse'>): string {
+  if (isRange(sizes)) return t('search.range', { from: sizeLabel(sizes[0]!), to: sizePhrase(sizes.at(-1)!) });
+  if (sizes.length === 0 || sizes.length > MOST_NAMED) return words;
+  return sizes.map((size, index) => (index === 0 ? sizeLabel(size) : sizePhrase(size))).join(t('empty.or'));
+}
+
 function labelOf(chip: SearchChip, t: TFunction<'browse'>): string {
   switch (chip.kind) {
     case 'size':
-      return chip.sizes.map((size, index) => (index === 0 ? sizeLabel(size) : sizePhrase(size))).join(t('empty.or')) || chip.words;
+      return sizesLabel(chip.sizes, chip.words, t);
     case 'size_group':
       return groupName(chip.size_system);
     case 'width':
@@ -67,7 +80,9 @@ export function Understood({
             style={styles.banner}
           />
         ) : (
-          sizes.length > 1 && (
+          sizes.length > 1 &&
+          sizes.length <= MOST_ASKED &&
+          !isRange(sizes) && (
             <ChipSection key={index} title={t('search.which', { words })}>
               {sizes.map(size => (
                 <Chip
