@@ -1,6 +1,7 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { useTestServer } from '../../tests/support/TestServer';
-import { brokenConstraint } from './failures';
+import { together } from '../utils/together';
 
 const server = useTestServer();
 const run = async (text: string) => (await server.database.sql.execute(sql.raw(text))).rows;
@@ -17,7 +18,7 @@ test('an inner transaction joins the outer one, and falls with it', async () => 
     server.database.afterCommit(effect);
     await add(1);
   });
-  expect(await work.catch(brokenConstraint)).toBe('one_of_each');
+  await expect(work).rejects.toMatchObject({ cause: { constraint: 'one_of_each' } });
   expect(await notes()).toEqual([]);
   expect(effect).not.toHaveBeenCalled();
 });
@@ -36,6 +37,21 @@ test('an effect runs outside the transaction, and its failure does not undo the 
 test('a transaction that swallows a failed statement is not reported as committed', async () => {
   await expect(server.database.run(() => add(1).then(() => add(1).catch(() => 'ignored')))).rejects.toThrow();
   expect(await notes()).toEqual([]);
+});
+
+test('a lost deadlock is tried again, even when a step that it spoilt is the first to end', async () => {
+  let tries = 0;
+  await server.database.run(async () => {
+    const locking = run(++tries === 1 ? `do 'begin raise deadlock_detected; end'` : 'select');
+    const adding = add(1);
+    await together(
+      adding,
+      Promise.allSettled([locking, adding])
+        .then(() => nextTurn())
+        .then(() => locking)
+    );
+  });
+  expect([tries, await notes()]).toEqual([2, [1]]);
 });
 
 test('work that outlives its transaction uses the pool', async () => {

@@ -1,6 +1,5 @@
 interface Failure {
   code?: string;
-  constraint?: string;
   message?: string;
   cause?: unknown;
 }
@@ -11,8 +10,8 @@ function causes(error: unknown): Failure[] {
   return [error, ...causes((error as Failure).cause)];
 }
 
-/** The name of the constraint or unique index that `error` broke. The transaction is lost by then: throw, do not carry on. */
-export const brokenConstraint = (error: unknown): string | undefined => causes(error).find(cause => cause.constraint)?.constraint;
+/** A statement was refused only because an earlier one in its transaction had failed. */
+export const isAftermath = (error: unknown): boolean => causes(error).some(cause => cause.code === '25P02');
 
 export const isDeadlock = (error: unknown): boolean => causes(error).some(cause => cause.code === '40P01');
 

@@ -1,6 +1,9 @@
+import { isAftermath } from '../database/failures';
+
 /**
  * `Promise.all` for steps of one transaction, whose statements then share a round trip.
- * It throws the earliest failure only once every step has ended, so that none carries on outside the transaction.
+ * It throws only once every step has ended, so that none carries on outside the transaction.
+ * One failed statement fails those after it, whose steps may end sooner. The cause is what is thrown, so that a deadlock is tried again.
  */
 export async function together<Steps extends readonly unknown[]>(
   ...steps: Steps
@@ -8,7 +11,7 @@ export async function together<Steps extends readonly unknown[]>(
   try {
     return await Promise.all(steps);
   } catch (error) {
-    await Promise.allSettled(steps);
-    throw error;
+    const failures: unknown[] = (await Promise.allSettled(steps)).flatMap(step => (step.status === 'rejected' ? [step.reason] : []));
+    throw failures.find(failure => !isAftermath(failure)) ?? error;
   }
 }
