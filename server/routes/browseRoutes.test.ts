@@ -234,6 +234,13 @@ describe('ways out', () => {
     for (const q of ['6.5M nike', 'nike 6 1/2']) expect(await sizesFor(q)).toEqual([{ q: 'nike', size: ['toddler:6.5'] }]);
   });
 
+  test('keep to a chosen size, whatever number the search has', async () => {
+    await Promise.all([list({ brand: 'Jordan', size_value: 4 }), list({ brand: 'Jordan', title: 'Retro 4', size_value: 8.5 })]);
+    expect((await waysOut({ q: 'jordan 4', size: ['toddler:8'] })).filter(way => way.kind === 'near_size')).toEqual([
+      { kind: 'near_size', ...size('toddler', 8.5), count: 1, filters: { size: ['toddler:8.5'], q: 'jordan 4' } },
+    ]);
+  });
+
   test('offer the next size first, then each filter that is in the way', async () => {
     await Promise.all([list({ size_value: 8.5 }), list({ size_value: 8.5 }), list({ brand: 'Vans' })]);
     expect(await waysOut({ size: ['toddler:8'], brand: ['Nike'] })).toEqual([

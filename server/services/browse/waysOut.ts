@@ -40,7 +40,7 @@ const inSize = (filters: PairFilters, { size_system, size_value }: Size, width: 
 
 /** A bare number is text, as in "Jordan 4". When that finds nothing, as "nike 8" may not, the last one was probably a size. */
 function numberAsSize(filters: PairFilters, search: Search | undefined): Uncounted[] {
-  if (!search || search.rungs) return [];
+  if (!search) return [];
   const { text } = search.reading;
   const start = [...text.matchAll(/(?<=^| )(?!1\/2)\d\d?(?!\d)/g)].at(-1)?.index;
   if (start === undefined) return [];
@@ -107,7 +107,7 @@ export function waysOut(index: PairIndex, filters: PairFilters, search: Search |
   };
 
   const { sizes, q } = soughtSizes(filters, search);
-  const near = counted([...numberAsSize(filters, search), ...nearSizes(filters, sizes, q)], MOST_NEAR_SIZES);
+  const near = counted(sizes.length > 0 ? nearSizes(filters, sizes, q) : numberAsSize(filters, search), MOST_NEAR_SIZES);
   const ways = [...near, ...counted(loosenings(filters, search), MOST_WAYS - near.length)];
   const sizeOnly: Uncounted[] = sizes.length > 0 ? [{ kind: 'size_only', filters: { size: sizes.map(sizeChoiceKey) } }] : [];
   return ways.length > 0 ? ways : counted([...sizeOnly, { kind: 'everything', filters: {} }], 1);

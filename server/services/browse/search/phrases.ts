@@ -100,8 +100,8 @@ export const NUMBER_PHRASES: readonly Phrase[] = [
   // Models that go by a small number: "Jordan 4 toddler" names no size.
   phrase(r`(?<!(?:jordans?|retro|force|aj) )${LEAD}${NUMBER}${WIDE} \(?${GROUP}(?<!little|big)\)?`, byGroup),
   phrase(r`(?:${SIZE_WORD}(?:us ?)?|us ?)${NUMBER}${WIDE}`, byNumber),
-  // "4 w/ box" is not wide.
-  phrase(r`${NUMBER}(?<wide> ?x?w)(?!/)`, byNumberIfAny),
+  // "4 w/ box" is not wide, but "8w/9w" is.
+  phrase(r`${NUMBER}(?<wide> ?x?w)(?!/(?!\d))`, byNumberIfAny),
   phrase(r`^${NUMBER}(?=$| (?:extra )?wide$)`, byNumberIfAny),
 ];
 

@@ -51,6 +51,7 @@ const MEANINGS = {
   '[big kid 4]': ['4Y', 'big kid 4', 'youth 4', 'Big Kids 4', 'size 4 youth'],
   '[toddler 4|big kid 4]': ['4', ' 4 ', 'size 4', 'sz 4', 'kids size 4'],
   '[toddler 8 wide]': ['8w', '8 XW', '8CW', 'toddler 8 W', 'size 8xw'],
+  '[toddler 8 wide] [toddler 9 wide]': ['8w/9w'],
   '[toddler 8] [wide]': ['8 wide', '8c wide', 'toddler 8, wide fit'],
   '[toddler 8] [toddler 9]': ['8c or 9c', '8C/9C'],
   '[toddler 8|toddler 8.5|toddler 9]': ['8-9', '8/9', 'toddler 8-9', 'size 8 to 9', 'C8/9', '8–9c'],
